@@ -1,0 +1,1 @@
+"""Development entry points, fakes and seed data. Production never imports this package."""
