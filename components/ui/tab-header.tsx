@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/constants/theme';
+
+import { AppText } from './app-text';
+
+type TabHeaderProps = {
+  title: string;
+  /** Rendered directly after the title, such as a filter chip. */
+  accessory?: ReactNode;
+  actions?: ReactNode;
+};
+
+export function TabHeader({ title, accessory, actions }: TabHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="headlineSmall" numberOfLines={1}>
+        {title}
+      </AppText>
+      <View style={styles.accessory}>{accessory}</View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    minHeight: sizes.header,
+    paddingLeft: spacing.large,
+    paddingRight: spacing.compact,
+  },
+  accessory: { flex: 1, flexDirection: 'row', paddingLeft: spacing.medium },
+});

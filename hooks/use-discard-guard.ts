@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { confirmDiscard } from '@/lib/feedback/dialogs';
+
+type DiscardGuard = {
+  /** Run `navigate` (default: go back) without the confirmation, as after a successful save. */
+  leaveScreen: (navigate?: () => void) => void;
+};
+
+/** Ask for confirmation before the screen is removed while `hasUnsavedChanges` is true. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const isBypassed = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isBypassed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  function leaveScreen(navigate = () => navigation.goBack()) {
+    isBypassed.current = true;
+    navigate();
+    isBypassed.current = false;
+  }
+
+  return { leaveScreen };
+}
