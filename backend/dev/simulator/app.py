@@ -1,16 +1,21 @@
 """The simulator's ASGI application."""
 
+from pathlib import Path
+
 import httpx
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from fastapi.staticfiles import StaticFiles
 from starlette.types import Lifespan
 
-from dev.simulator import graph
+from dev.simulator import control, graph
 from dev.simulator.errors import GraphError
 from dev.simulator.models import SimulatorState
 from dev.simulator.simulator import Simulator
 from dev.simulator.webhooks import WebhookQueue
+
+PAGE_DIRECTORY = Path(__file__).parent / "page"
 
 
 def create_simulator(
@@ -29,6 +34,8 @@ def create_simulator(
     webhooks = WebhookQueue(app_secret=app_secret, client=webhook_client)
     app.state.simulator = Simulator(webhooks, state)
     app.include_router(graph.router)
+    app.include_router(control.router)
+    app.mount("/", StaticFiles(directory=PAGE_DIRECTORY, html=True))
 
     @app.exception_handler(GraphError)
     async def handle_graph_error(request: Request, error: GraphError) -> JSONResponse:

@@ -76,9 +76,8 @@ def fill_text(text: str, parameters: list[JsonObject]) -> str:
 
 def get_header_media_id(header_type: str, parameters: list[JsonObject]) -> str | None:
     """Return the id of the header's file; a location header has none."""
-    if [item.get("type") for item in parameters] != [header_type] or header_type not in parameters[
-        0
-    ]:
+    types = [item.get("type") for item in parameters if header_type in item]
+    if len(parameters) != 1 or types != [header_type]:
         raise GraphError(132012, f"The header requires one parameter of type={header_type}")
     media_id: str | None = parameters[0][header_type].get("id")
     return media_id
