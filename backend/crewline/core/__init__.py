@@ -1,0 +1,1 @@
+"""Settings, database access, errors, the event log and the job outbox."""

@@ -1,0 +1,68 @@
+"""Errors that a service raises and the API returns as {code, detail}."""
+
+from enum import StrEnum, auto
+from http import HTTPStatus
+from typing import ClassVar
+
+
+class ErrorCode(StrEnum):
+    # Any route
+    INVALID_REQUEST = auto()
+    NOT_FOUND = auto()
+    CONFLICT = auto()
+    BODY_TOO_LARGE = auto()
+    SERVICE_UNAVAILABLE = auto()
+    INTERNAL_ERROR = auto()
+
+    # Accounts
+    INVALID_CREDENTIALS = auto()
+    INVALID_TOKEN = auto()
+    TOO_MANY_ATTEMPTS = auto()
+    ORGANISATION_REQUIRED = auto()
+    ADMIN_REQUIRED = auto()
+
+    # Messages
+    SERVICE_WINDOW_CLOSED = auto()
+    MESSAGE_NOT_FAILED = auto()
+
+
+class DomainError(Exception):
+    status: ClassVar[HTTPStatus]
+
+    def __init__(self, code: ErrorCode, detail: str) -> None:
+        super().__init__(detail)
+        self.code = code
+        self.detail = detail
+
+
+class UnauthorizedError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+
+
+class ForbiddenError(DomainError):
+    status = HTTPStatus.FORBIDDEN
+
+
+class NotFoundError(DomainError):
+    """The resource does not exist, or belongs to another organisation."""
+
+    status = HTTPStatus.NOT_FOUND
+
+    def __init__(self, detail: str) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, detail)
+
+
+class ConflictError(DomainError):
+    status = HTTPStatus.CONFLICT
+
+
+class InvalidInputError(DomainError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class ThrottledError(DomainError):
+    status = HTTPStatus.TOO_MANY_REQUESTS
+
+
+class UnavailableError(DomainError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
