@@ -1,0 +1,1 @@
+"""Clients of outside systems. They import no domain package."""

@@ -1,0 +1,20 @@
+"""The set of providers that an entry point passes to the server."""
+
+from dataclasses import dataclass
+
+import httpx
+
+from crewline.core.settings import Settings
+from crewline.providers.whatsapp.client import WhatsAppClient
+
+
+@dataclass(frozen=True, kw_only=True)
+class Providers:
+    whatsapp: WhatsAppClient
+
+
+def create_providers(settings: Settings) -> Providers:
+    http_client = httpx.AsyncClient()
+    return Providers(
+        whatsapp=WhatsAppClient(http_client, api_url=settings.whatsapp_api_url),
+    )

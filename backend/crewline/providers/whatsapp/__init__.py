@@ -1,0 +1,1 @@
+"""The WhatsApp Cloud API: requests, errors and webhook bodies."""

@@ -1,0 +1,1 @@
+"""What routes and tasks run with: the server context and its transactions."""
