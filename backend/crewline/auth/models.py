@@ -1,0 +1,32 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from crewline.core.models import Base, CreatedAt, PrimaryKey
+
+
+class AuthSession(Base):
+    """One signed-in device. Deleting the row revokes its tokens and closes its sockets."""
+
+    __tablename__ = "auth_sessions"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    refresh_token_hash: Mapped[str] = mapped_column(unique=True)
+    # Accepted until its successor is used, so that a lost response does not end the session.
+    previous_refresh_token_hash: Mapped[str | None] = mapped_column(unique=True)
+    created_at: Mapped[CreatedAt]
+    refreshed_at: Mapped[datetime]
+
+
+class AuthAttempt(Base):
+    """A check of a password or a code that has not succeeded."""
+
+    __tablename__ = "auth_attempts"
+
+    id: Mapped[PrimaryKey]
+    account_hash: Mapped[str] = mapped_column(index=True)
+    client_address: Mapped[str]
+    created_at: Mapped[CreatedAt]

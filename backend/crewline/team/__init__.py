@@ -1,0 +1,1 @@
+"""The organisation and its members, as the members see and manage them."""
