@@ -1,0 +1,1 @@
+"""What colleagues do with a conversation besides writing to the customer."""

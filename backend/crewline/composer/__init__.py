@@ -1,0 +1,1 @@
+"""Accepts what a user writes in a conversation."""

@@ -1,0 +1,10 @@
+from uuid import UUID
+
+from crewline.core.schemas import ResponseModel
+
+
+class ContactResponse(ResponseModel):
+    id: UUID
+    phone_e164: str | None
+    name: str | None
+    language: str

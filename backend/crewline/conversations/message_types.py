@@ -1,0 +1,42 @@
+"""Message attributes that the conversation's preview repeats."""
+
+from enum import StrEnum, auto
+from uuid import UUID
+
+from crewline.core.schemas import ResponseModel
+
+
+class MessageDirection(StrEnum):
+    IN = auto()
+    OUT = auto()
+
+
+class MessageKind(StrEnum):
+    TEXT = auto()
+    # A placeholder for content that WhatsApp does not pass on or that Crewline cannot show.
+    UNSUPPORTED = auto()
+
+
+class AuthorType(StrEnum):
+    CUSTOMER = auto()
+    USER = auto()
+    AI = auto()
+    SYSTEM = auto()
+
+
+class MessageStatus(StrEnum):
+    QUEUED = auto()
+    SENT = auto()
+    DELIVERED = auto()
+    READ = auto()
+    FAILED = auto()
+
+
+class MessagePreview(ResponseModel):
+    id: UUID
+    direction: MessageDirection
+    kind: MessageKind
+    body: str
+    author_type: AuthorType
+    author_id: UUID | None
+    status: MessageStatus

@@ -1,0 +1,1 @@
+"""The labels that a team applies to conversations."""

@@ -1,0 +1,81 @@
+"""Adding and changing messages. The caller holds the lock on their conversation."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewline.conversations.message_types import MessagePreview, MessageStatus
+from crewline.conversations.models import Conversation
+from crewline.conversations.service import lock_conversation, record_conversation_update
+from crewline.core.database import get_org_entity
+from crewline.core.events import record_event
+from crewline.core.jobs import enqueue_job
+from crewline.messages.jobs import DeliverNextMessageJob
+from crewline.messages.models import DeliveryErrorCode, Message
+from crewline.messages.schemas import MessageNewEvent, MessageStatusEvent
+
+PREVIEW_LENGTH = 120
+
+
+def build_preview(message: Message) -> MessagePreview:
+    preview = MessagePreview.model_validate(message)
+    preview.body = " ".join(preview.body.split())[:PREVIEW_LENGTH]
+    return preview
+
+
+async def lock_message(
+    session: AsyncSession, *, org_id: UUID, message_id: UUID
+) -> tuple[Conversation, Message]:
+    """Lock the message's conversation, and return both in their current state."""
+    message = await get_org_entity(session, Message, org_id=org_id, entity_id=message_id)
+    conversation = await lock_conversation(
+        session, org_id=org_id, conversation_id=message.conversation_id
+    )
+    await session.refresh(message)
+    return conversation, message
+
+
+async def insert_message(
+    session: AsyncSession, conversation: Conversation, message: Message
+) -> None:
+    """Add message to the thread without changing the conversation's inbox row."""
+    message.org_id = conversation.org_id
+    message.conversation_id = conversation.id
+    session.add(message)
+    await session.flush()
+    record_event(session, MessageNewEvent(data=message), org_id=message.org_id)
+
+
+def set_last_message(session: AsyncSession, conversation: Conversation, message: Message) -> None:
+    """Show an inserted message as the preview, move the row to the top and record the update."""
+    conversation.last_message = build_preview(message)
+    conversation.last_activity_at = message.created_at
+    record_conversation_update(session, conversation)
+
+
+def set_message_status(
+    session: AsyncSession,
+    conversation: Conversation,
+    message: Message,
+    status: MessageStatus,
+    error_code: DeliveryErrorCode | None = None,
+) -> None:
+    message.status = status
+    message.error_code = error_code
+    message.version += 1
+    record_event(session, MessageStatusEvent(data=message), org_id=message.org_id)
+    _refresh_preview(session, conversation, message)
+
+
+def enqueue_delivery(
+    session: AsyncSession, conversation: Conversation, *, run_at: datetime | None = None
+) -> None:
+    job = DeliverNextMessageJob(org_id=conversation.org_id, conversation_id=conversation.id)
+    enqueue_job(session, job, run_at=run_at)
+
+
+def _refresh_preview(session: AsyncSession, conversation: Conversation, message: Message) -> None:
+    if conversation.last_message is not None and conversation.last_message.id == message.id:
+        conversation.last_message = build_preview(message)
+        record_conversation_update(session, conversation)

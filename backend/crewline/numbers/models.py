@@ -1,0 +1,44 @@
+from enum import StrEnum, auto
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from crewline.core.models import Base, CreatedAt, OrgId, PrimaryKey
+
+
+class AiMode(StrEnum):
+    NEVER = "never"
+    OUTSIDE_HOURS = "outsideHours"
+    ALWAYS = "always"
+
+
+class NumberStatus(StrEnum):
+    PENDING = auto()
+    ACTIVE = auto()
+    ERROR = auto()
+
+
+class NumberErrorCode(StrEnum):
+    ACCESS_TOKEN_INVALID = auto()
+    PERMISSION_MISSING = auto()
+    ACCOUNT_RESTRICTED = auto()
+    PAYMENT_REQUIRED = auto()
+    NOT_REGISTERED = auto()
+
+
+class BusinessNumber(Base):
+    __tablename__ = "business_numbers"
+
+    id: Mapped[PrimaryKey]
+    org_id: Mapped[OrgId] = mapped_column(index=True)
+    name: Mapped[str | None]
+    e164: Mapped[str]
+    country: Mapped[str]
+    language: Mapped[str]
+    timezone: Mapped[str]
+    ai_mode: Mapped[AiMode] = mapped_column(default=AiMode.NEVER)
+    status: Mapped[NumberStatus]
+    error_code: Mapped[NumberErrorCode | None]
+    wa_business_account_id: Mapped[str]
+    wa_phone_number_id: Mapped[str] = mapped_column(unique=True)
+    encrypted_access_token: Mapped[str]
+    created_at: Mapped[CreatedAt]

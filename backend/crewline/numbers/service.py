@@ -1,0 +1,37 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewline.core.events import record_event
+from crewline.core.secrets import decrypt_secret
+from crewline.core.settings import Settings
+from crewline.numbers.models import BusinessNumber
+from crewline.numbers.schemas import NumberUpdatedEvent
+from crewline.providers.whatsapp.messages import NumberCredentials
+
+NUMBER_BY_PROVIDER_ID_QUERY = select(BusinessNumber).where(
+    BusinessNumber.wa_phone_number_id == bindparam("wa_phone_number_id")
+)
+
+
+async def list_numbers(session: AsyncSession, *, org_id: UUID) -> Sequence[BusinessNumber]:
+    query = select(BusinessNumber).filter_by(org_id=org_id).order_by(BusinessNumber.created_at)
+    return (await session.scalars(query)).all()
+
+
+async def find_number_by_provider_id(
+    session: AsyncSession, wa_phone_number_id: str
+) -> BusinessNumber | None:
+    parameters = {"wa_phone_number_id": wa_phone_number_id}
+    return (await session.scalars(NUMBER_BY_PROVIDER_ID_QUERY, parameters)).first()
+
+
+def decrypt_credentials(settings: Settings, number: BusinessNumber) -> NumberCredentials:
+    access_token = decrypt_secret(settings, number.encrypted_access_token)
+    return NumberCredentials(number.wa_phone_number_id, access_token)
+
+
+def record_number_update(session: AsyncSession, number: BusinessNumber) -> None:
+    record_event(session, NumberUpdatedEvent(data=number), org_id=number.org_id)
