@@ -1,0 +1,39 @@
+"""Selects the next message of a conversation and marks it as being sent."""
+
+from dataclasses import dataclass
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewline.conversations.models import Conversation
+from crewline.conversations.service_window import is_service_window_open
+from crewline.core.clock import get_current_time
+from crewline.delivery.transitions import fail_message, find_oldest_queued_message
+from crewline.messages.models import DeliveryErrorCode, Message
+from crewline.numbers.models import BusinessNumber
+
+
+@dataclass(frozen=True)
+class DeliveryClaim:
+    """The entities of one send, as they were when the claim was committed."""
+
+    conversation: Conversation
+    message: Message
+    number: BusinessNumber
+
+
+async def claim_next_message(
+    session: AsyncSession, conversation: Conversation
+) -> DeliveryClaim | None:
+    """Claim the oldest queued message. Later messages wait while it is in flight or in backoff."""
+    now = get_current_time()
+    message = await find_oldest_queued_message(session, conversation)
+    if message is None or message.send_started_at is not None:
+        return None
+    if message.backoff_until is not None and message.backoff_until > now:
+        return None
+    if not is_service_window_open(conversation):
+        await fail_message(session, conversation, message, DeliveryErrorCode.SERVICE_WINDOW_CLOSED)
+        return None
+    number = await session.get_one(BusinessNumber, conversation.number_id)
+    message.send_started_at = now
+    return DeliveryClaim(conversation, message, number)

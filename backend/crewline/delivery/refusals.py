@@ -1,0 +1,34 @@
+"""Applies one of Meta's error codes, from a response or a failed status, to a message."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewline.conversations.models import Conversation
+from crewline.delivery.transitions import fail_message
+from crewline.messages.models import DeliveryErrorCode, Message
+from crewline.numbers.health import NUMBER_ERRORS_BY_PROVIDER_CODE, set_number_error
+from crewline.numbers.models import BusinessNumber
+
+TEMPORARY_ERRORS_BY_PROVIDER_CODE = {
+    **dict.fromkeys([4, 80007, 130429, 131056], DeliveryErrorCode.RATE_LIMITED),
+    **dict.fromkeys([1, 2, 131000, 131016, 131057, 133004], DeliveryErrorCode.PROVIDER_UNAVAILABLE),
+}
+DELIVERY_ERRORS_BY_PROVIDER_CODE = {
+    **TEMPORARY_ERRORS_BY_PROVIDER_CODE,
+    **dict.fromkeys(NUMBER_ERRORS_BY_PROVIDER_CODE, DeliveryErrorCode.NUMBER_UNAVAILABLE),
+    **dict.fromkeys([130497, 131021, 131026, 131030], DeliveryErrorCode.RECIPIENT_UNREACHABLE),
+    **dict.fromkeys([131048, 131049, 131064], DeliveryErrorCode.RATE_LIMITED),
+    131047: DeliveryErrorCode.SERVICE_WINDOW_CLOSED,
+    131050: DeliveryErrorCode.RECIPIENT_OPTED_OUT,
+}
+
+
+async def apply_refusal(
+    session: AsyncSession, conversation: Conversation, message: Message, provider_code: int | None
+) -> None:
+    error_code = DeliveryErrorCode.PROVIDER_REJECTED
+    if provider_code in DELIVERY_ERRORS_BY_PROVIDER_CODE:
+        error_code = DELIVERY_ERRORS_BY_PROVIDER_CODE[provider_code]
+    await fail_message(session, conversation, message, error_code)
+    if provider_code in NUMBER_ERRORS_BY_PROVIDER_CODE:
+        number = await session.get_one(BusinessNumber, conversation.number_id)
+        set_number_error(session, number, NUMBER_ERRORS_BY_PROVIDER_CODE[provider_code])

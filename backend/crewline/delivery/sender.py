@@ -1,0 +1,95 @@
+"""Sends a claimed message and stores the outcome.
+
+The Cloud API has no idempotency key. Only a refusal or a failed connection proves that
+nothing was sent, so no other outcome leads to a second request.
+"""
+
+import structlog
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewline.contacts.identity import add_contact_aliases
+from crewline.contacts.phone_numbers import convert_wa_id_to_e164
+from crewline.conversations.message_types import MessageStatus
+from crewline.conversations.models import Conversation
+from crewline.delivery.attempts import AttemptId, format_attempt_id
+from crewline.delivery.claims import DeliveryClaim
+from crewline.delivery.refusals import TEMPORARY_ERRORS_BY_PROVIDER_CODE, apply_refusal
+from crewline.delivery.transitions import advance_status, schedule_resend
+from crewline.messages.models import DeliveryErrorCode, Message
+from crewline.messages.service import lock_message
+from crewline.numbers.health import clear_number_error
+from crewline.numbers.models import BusinessNumber
+from crewline.numbers.service import decrypt_credentials
+from crewline.providers.whatsapp.errors import (
+    WhatsAppConnectionError,
+    WhatsAppRefusalError,
+    WhatsAppUnknownOutcomeError,
+)
+from crewline.providers.whatsapp.messages import (
+    Recipient,
+    SendResult,
+    build_text_content,
+    send_message,
+)
+from crewline.runtime.context import ServerContext
+
+SendOutcome = SendResult | WhatsAppRefusalError | WhatsAppConnectionError
+
+logger = structlog.get_logger()
+
+
+async def send_claimed_message(context: ServerContext, claim: DeliveryClaim) -> None:
+    outcome: SendOutcome
+    try:
+        outcome = await _request_send(context, claim)
+    except (WhatsAppRefusalError, WhatsAppConnectionError) as error:
+        outcome = error
+    except WhatsAppUnknownOutcomeError:
+        logger.warning("send_outcome_unknown", message_id=str(claim.message.id))
+        return
+
+    async with context.begin_transaction() as session:
+        conversation, message = await lock_message(
+            session, org_id=claim.message.org_id, message_id=claim.message.id
+        )
+        if message.retry_count == claim.message.retry_count:
+            await _store_outcome(session, conversation, message, outcome)
+
+
+async def _request_send(context: ServerContext, claim: DeliveryClaim) -> SendResult:
+    contact = claim.conversation.contact
+    return await send_message(
+        context.providers.whatsapp,
+        decrypt_credentials(context.settings, claim.number),
+        recipient=Recipient(contact.phone_e164, contact.wa_user_id),
+        content=build_text_content(claim.message.body),
+        callback_data=format_attempt_id(AttemptId(claim.message.id, claim.message.retry_count)),
+    )
+
+
+async def _store_outcome(
+    session: AsyncSession, conversation: Conversation, message: Message, outcome: SendOutcome
+) -> None:
+    if isinstance(outcome, SendResult):
+        await _store_acceptance(session, conversation, message, outcome)
+    elif isinstance(outcome, WhatsAppConnectionError):
+        error_code = DeliveryErrorCode.PROVIDER_UNAVAILABLE
+        await schedule_resend(session, conversation, message, error_code)
+    elif outcome.code in TEMPORARY_ERRORS_BY_PROVIDER_CODE:
+        error_code = TEMPORARY_ERRORS_BY_PROVIDER_CODE[outcome.code]
+        await schedule_resend(session, conversation, message, error_code)
+    else:
+        await apply_refusal(session, conversation, message, outcome.code)
+
+
+async def _store_acceptance(
+    session: AsyncSession, conversation: Conversation, message: Message, result: SendResult
+) -> None:
+    message.provider_message_id = result.message_id
+    await advance_status(session, conversation, message, MessageStatus.SENT)
+    if message.status != MessageStatus.FAILED:
+        clear_number_error(session, await session.get_one(BusinessNumber, conversation.number_id))
+    # The customer replies from wa_id, which can differ from the dialled number.
+    reply_number = convert_wa_id_to_e164(result.wa_id)
+    if reply_number is not None and reply_number != conversation.contact.phone_e164:
+        await add_contact_aliases(session, conversation.contact, [reply_number])

@@ -1,0 +1,1 @@
+"""Receives WhatsApp's webhooks."""
