@@ -1,0 +1,1 @@
+"""Streams the event log to the app over WebSockets."""

@@ -1,0 +1,51 @@
+"""The frames of the /events socket."""
+
+from enum import IntEnum
+from typing import Literal
+
+from pydantic import Field
+
+from crewline.conversations.schemas import ConversationUpdatedEvent
+from crewline.core.schemas import RequestModel, ResponseModel
+from crewline.messages.schemas import MessageNewEvent, MessageStatusEvent
+from crewline.numbers.schemas import NumberUpdatedEvent
+
+EVENT_TYPES = (
+    ConversationUpdatedEvent,
+    MessageNewEvent,
+    MessageStatusEvent,
+    NumberUpdatedEvent,
+)
+
+
+class CloseCode(IntEnum):
+    TRY_AGAIN_LATER = 1013
+    INVALID_FIRST_FRAME = 4400
+    UNAUTHORIZED = 4401
+    FORBIDDEN = 4403
+
+
+class SubscribeFrame(RequestModel):
+    """The client's first frame."""
+
+    access_token: str
+    last_event_id: int | None = Field(None, ge=0)
+
+
+class SyncReadyFrame(ResponseModel):
+    """Every event up to lastEventId has been sent."""
+
+    type: Literal["sync.ready"] = "sync.ready"
+    last_event_id: int
+
+
+class SyncResetFrame(ResponseModel):
+    """The missed events are unavailable, so the client must fetch its data again."""
+
+    type: Literal["sync.reset"] = "sync.reset"
+
+
+class HeartbeatFrame(ResponseModel):
+    """Sent every 25 seconds, so that the client can detect a dead connection."""
+
+    type: Literal["sync.heartbeat"] = "sync.heartbeat"

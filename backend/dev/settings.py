@@ -1,0 +1,37 @@
+"""Fixed development settings. Only DATABASE_URL is read from the environment."""
+
+import os
+from pathlib import Path
+from typing import Any
+
+from crewline.core.settings import Settings
+from dev.database import build_database_url
+
+BACKEND_DIRECTORY = Path(__file__).parent.parent
+API_PORT = 8000
+SIMULATOR_PORT = 8001
+# The end-to-end tests set this variable to run the same entry points on their own database.
+DATABASE_NAME = os.getenv("CREWLINE_DEV_DATABASE_NAME", "crewline_dev")
+
+
+class DevelopmentSettings(Settings):
+    @classmethod
+    def settings_customise_sources(cls, *args: Any, **sources: Any) -> tuple[Any, ...]:
+        """Ignore the environment, so that development never reaches a real provider."""
+        return (sources["init_settings"],)
+
+
+def create_dev_settings(database_name: str = DATABASE_NAME, **overrides: Any) -> Settings:
+    database_url = build_database_url(database_name)
+    values: dict[str, Any] = {
+        "database_url": database_url,
+        "celery_broker_url": database_url.replace("postgresql", "sqla+postgresql+psycopg", 1),
+        "secret_key": "development-only-secret-key-0123456789",
+        "public_url": f"http://localhost:{API_PORT}",
+        "attachment_directory": BACKEND_DIRECTORY / ".data" / database_name,
+        "whatsapp_app_id": "100000000000001",
+        "whatsapp_app_secret": "development-app-secret",
+        "whatsapp_verify_token": "development-verify-token",
+        "whatsapp_api_url": f"http://127.0.0.1:{SIMULATOR_PORT}/v26.0",
+    }
+    return DevelopmentSettings(**(values | overrides))
