@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { spacing } from '@/constants/theme';
@@ -40,6 +40,11 @@ export function BottomSheet({
   isScrollable = true,
 }: BottomSheetProps) {
   const { t } = useTranslation();
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   const header = (
     <View style={styles.header}>
       <HeaderTitle title={title} subtitle={subtitle} />

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 import { i18n } from '@/lib/i18n';
+import { subscribeToSessionEnd } from '@/lib/session/session-store';
 
 export type DialogContent = { title: string; message?: string; icon?: IconName; tone?: Tone };
 
@@ -20,6 +21,8 @@ export const useDialogStore = create<{ request?: DialogRequest }>(() => ({}));
 export function dismissDialog(): void {
   useDialogStore.getState().request?.resolve();
 }
+
+subscribeToSessionEnd(dismissDialog);
 
 /**
  * Show a dialog and resolve with the value of the pressed choice, or undefined if it is dismissed.

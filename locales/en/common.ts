@@ -32,10 +32,10 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   requiredField: 'Fill in this field',
+  invalidEmail: 'Enter an email address like name@company.com',
   offline: 'Offline',
   outdatedContent: 'What you see may be out of date',
   refreshFailed: 'Couldn’t refresh',
-  adminOnly: 'Only admins can change this',
   roles: { agent: 'Agent', admin: 'Admin' },
   discard: {
     title: 'Discard your changes?',

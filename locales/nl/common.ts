@@ -34,10 +34,10 @@ export const common: typeof english = {
   showPassword: 'Wachtwoord tonen',
   hidePassword: 'Wachtwoord verbergen',
   requiredField: 'Vul dit veld in',
+  invalidEmail: 'Vul een e-mailadres in, zoals naam@bedrijf.nl',
   offline: 'Offline',
   outdatedContent: 'Wat je ziet is mogelijk verouderd',
   refreshFailed: 'Vernieuwen is niet gelukt',
-  adminOnly: 'Alleen beheerders kunnen dit wijzigen',
   roles: { agent: 'Medewerker', admin: 'Beheerder' },
   discard: {
     title: 'Wijzigingen weggooien?',

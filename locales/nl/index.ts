@@ -1,1 +1,4 @@
+export { auth } from './auth';
 export { common } from './common';
+export { errors } from './errors';
+export { more } from './more';

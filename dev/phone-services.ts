@@ -1,0 +1,10 @@
+import Constants from 'expo-constants';
+
+import { createPhoneServices } from '@/lib/device/phone-services';
+import type { Services } from '@/lib/device/services';
+
+import { getDevelopmentApiUrl } from './api-url';
+
+const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+
+export const services: Services = createPhoneServices(getDevelopmentApiUrl(metroUrl.hostname));

@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { AppRoot } from '@/app/app-root';
+import { createPhoneServices } from '@/lib/device/phone-services';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+
+const services = createPhoneServices(apiUrl);
+
+registerRootComponent(() => createElement(AppRoot, { services }));

@@ -1,0 +1,24 @@
+import type { DateTimePicker } from './date-time-picker';
+import type { SecureStorage } from './secure-storage';
+import type { SystemAppearance } from './system-appearance';
+
+/** The API address and native capabilities that an entry point passes to the app. */
+export type Services = {
+  /** The base URL of the API, without a trailing slash. */
+  apiUrl: string;
+  DateTimePicker: DateTimePicker;
+  secureStorage: SecureStorage;
+  systemAppearance: SystemAppearance;
+};
+
+let registeredServices: Services | undefined;
+
+export function registerServices(services: Services): void {
+  registeredServices = services;
+}
+
+/** Call this inside a function or component, never at module scope. */
+export function getServices(): Services {
+  if (!registeredServices) throw new Error('getServices was called before registerServices');
+  return registeredServices;
+}

@@ -1,0 +1,10 @@
+import type { SessionUser } from './session-store';
+
+export type EntryScreen = 'signIn' | 'noAccess' | 'main';
+
+/** Select the part of the app that `user` may see. */
+export function selectEntryScreen(user: SessionUser | undefined): EntryScreen {
+  if (!user) return 'signIn';
+  if (!user.orgId) return 'noAccess';
+  return 'main';
+}

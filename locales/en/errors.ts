@@ -1,0 +1,22 @@
+import type { ApiErrorCode } from '@/lib/api/api-error';
+
+export const errors = {
+  network_error: 'Can’t reach the server. Check your connection and try again.',
+  unexpected_error: 'Something went wrong. Try again in a moment.',
+
+  invalid_request: 'Something you entered isn’t valid. Check it and try again.',
+  not_found: 'This no longer exists.',
+  conflict: 'This was changed in the meantime. Refresh and try again.',
+  body_too_large: 'That’s too large to send.',
+  service_unavailable: 'The server is unavailable right now. Try again in a moment.',
+  internal_error: 'Something went wrong on the server. Try again in a moment.',
+
+  invalid_credentials: 'That email and password don’t match.',
+  invalid_token: 'Your session has ended. Sign in again.',
+  too_many_attempts: 'Too many attempts. Wait 15 minutes, then try again.',
+  organisation_required: 'Ask your employer for access.',
+  admin_required: 'Only admins can change this',
+
+  service_window_closed: 'The 24-hour window has closed. Only a template can be sent.',
+  message_not_failed: 'This message has already been sent again.',
+} satisfies Record<ApiErrorCode, string>;
