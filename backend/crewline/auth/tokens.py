@@ -25,12 +25,12 @@ def create_access_token(settings: Settings, *, user: User, auth_session_id: UUID
         "email": user.email,
         "exp": get_current_time() + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, derive_key(settings, "access-token"), JWT_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings), JWT_ALGORITHM)
 
 
 def read_auth_session_id(settings: Settings, access_token: str) -> UUID:
     try:
-        claims = jwt.decode(access_token, derive_key(settings, "access-token"), [JWT_ALGORITHM])
+        claims = jwt.decode(access_token, _load_signing_key(settings), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         detail = "access token is missing, invalid or expired"
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, detail) from None
@@ -39,6 +39,9 @@ def read_auth_session_id(settings: Settings, access_token: str) -> UUID:
 
 def derive_next_refresh_token(settings: Settings, refresh_token: str) -> str:
     """Return the successor. It is deterministic, so repeated refreshes agree in any order."""
-    return hmac.digest(
-        derive_key(settings, "refresh-token"), refresh_token.encode(), "sha256"
-    ).hex()
+    key = derive_key(settings, "refresh-token")
+    return hmac.digest(key, refresh_token.encode(), "sha256").hex()
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(derive_key(settings, "access-token"), JWT_ALGORITHM)

@@ -60,7 +60,7 @@ INSERT_EVENTS = text(f"""
         SELECT org_id, previous_event_id + ordinality, type, data, recipient_ids, :created_at
         FROM counter, ROWS FROM (
             json_to_recordset(CAST(CAST(:events AS text) AS json))
-            AS (type text, data text, recipient_ids uuid[])
+            AS (type text, data json, recipient_ids uuid[])
         ) WITH ORDINALITY
     )
     SELECT pg_notify('{EVENTS_CHANNEL}', CAST(org_id AS text)) FROM counter

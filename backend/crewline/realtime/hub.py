@@ -40,7 +40,10 @@ class EventHub:
             build_engine_url(database_url),
             poolclass=NullPool,
             isolation_level="AUTOCOMMIT",
-            connect_args={"command_timeout": QUERY_TIMEOUT_SECONDS},
+            connect_args={
+                "command_timeout": QUERY_TIMEOUT_SECONDS,
+                "server_settings": {"application_name": "crewline-event-hub"},
+            },
         )
         self._channels: dict[UUID, OrgChannel] = {}
         self._changed_org_ids: set[UUID] = set()

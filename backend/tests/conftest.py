@@ -1,0 +1,14 @@
+from hypothesis import settings
+
+from dev.logging import configure_dev_logging
+
+pytest_plugins = [
+    "tests.fixtures.database",
+    "tests.fixtures.server",
+    "tests.fixtures.organisation",
+    "tests.fixtures.sockets",
+]
+
+configure_dev_logging()
+settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
+settings.load_profile("seeded")

@@ -1,0 +1,49 @@
+import asyncio
+from datetime import timedelta
+
+from tests.support.api import list_conversation_ids, post_message
+
+
+async def test_reply_reaches_the_customer(simulator, customer, reply_id, run_jobs):
+    await run_jobs()
+
+    assert simulator.list_received_texts(customer) == ["First"]
+
+
+async def test_accepted_reply_has_status_sent(get_reply_state, run_jobs):
+    await run_jobs()
+
+    assert await get_reply_state() == ("sent", None)
+
+
+async def test_concurrent_workers_deliver_each_reply_once_and_in_order(
+    simulator, customer, agent_client, conversation_id, run_jobs
+):
+    bodies = [f"Reply {index}" for index in range(8)]
+    for body in bodies:
+        await post_message(agent_client, conversation_id, body)
+
+    await asyncio.gather(run_jobs(), run_jobs(), run_jobs())
+
+    assert simulator.list_received_texts(customer) == bodies
+
+
+async def test_reply_reaches_a_customer_without_phone_number(
+    simulator, whatsapp_number, agent_client, run_jobs
+):
+    customer = simulator.add_customer(phone=None)
+    await simulator.send_text(customer, whatsapp_number, "Hello")
+    [conversation_id] = await list_conversation_ids(agent_client)
+
+    await post_message(agent_client, conversation_id, "Welcome")
+    await run_jobs()
+
+    assert simulator.list_received_texts(customer) == ["Welcome"]
+
+
+async def test_window_is_checked_again_at_send_time(get_reply_state, run_jobs, clock):
+    clock.shift(timedelta(hours=25))
+
+    await run_jobs()
+
+    assert await get_reply_state() == ("failed", "service_window_closed")
