@@ -1,0 +1,1 @@
+"""Sample data: the fictional heating firm Maasveld Verwarming. `steps` lists the modules."""

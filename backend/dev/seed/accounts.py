@@ -1,0 +1,25 @@
+"""The logins in dev/accounts.json."""
+
+from pydantic import BaseModel
+
+from crewline.users.models import UserRole
+from dev.settings import BACKEND_DIRECTORY
+
+ACCOUNTS_PATH = BACKEND_DIRECTORY.parent / "dev" / "accounts.json"
+
+
+class AccountData(BaseModel):
+    name: str
+    email: str
+    role: UserRole
+    language: str
+    organisation: str | None = None
+
+
+class AccountsFile(BaseModel):
+    password: str
+    accounts: dict[str, AccountData]
+
+
+def load_accounts() -> AccountsFile:
+    return AccountsFile.model_validate_json(ACCOUNTS_PATH.read_bytes())

@@ -1,0 +1,47 @@
+"""Runs the seed steps."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from pathlib import Path
+
+from sqlalchemy import select
+
+from crewline.core.settings import Settings
+from crewline.domains import load_metadata
+from crewline.runtime.context import ServerContext
+from crewline.users.models import User
+from dev.providers import create_dev_providers
+from dev.seed.context import SeedContext
+from dev.seed.conversations import seed_conversations
+from dev.seed.labels import seed_labels
+from dev.seed.numbers import seed_numbers
+from dev.seed.organisations import seed_organisations
+from dev.seed.simulator_state import populate_simulator
+from dev.simulator.persistence import save_state
+
+# A step can use the flushed records of the steps before it.
+SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
+    seed_organisations,
+    seed_numbers,
+    seed_labels,
+    seed_conversations,
+]
+
+
+async def seed_missing_data(settings: Settings, simulator_state_path: Path) -> None:
+    """Seed the database if it has no user, and write the simulator's state if it has none."""
+    load_metadata()
+    server = ServerContext(settings, create_dev_providers(settings))
+    try:
+        async with server.begin_transaction() as session:
+            context = SeedContext(session, settings)
+            is_database_empty = await session.scalar(select(User.id).limit(1)) is None
+            if is_database_empty:
+                for run_step in SEED_STEPS:
+                    await run_step(context)
+                    await session.flush()
+            if is_database_empty or not await asyncio.to_thread(simulator_state_path.exists):
+                await populate_simulator(context)
+                save_state(context.simulator.state, simulator_state_path)
+    finally:
+        await server.close()
