@@ -8,10 +8,13 @@ from crewline.core.settings import Settings
 from dev.database import build_database_url
 
 BACKEND_DIRECTORY = Path(__file__).parent.parent
-API_PORT = 8000
-SIMULATOR_PORT = 8001
-# The end-to-end tests set this variable to run the same entry points on their own database.
+# The end-to-end tests set these two variables to run the same entry points beside `npm run dev`.
 DATABASE_NAME = os.getenv("CREWLINE_DEV_DATABASE_NAME", "crewline_dev")
+PORT_OFFSET = int(os.getenv("CREWLINE_DEV_PORT_OFFSET", "0"))
+API_PORT = 8000 + PORT_OFFSET
+SIMULATOR_PORT = 8001 + PORT_OFFSET
+SMTP_PORT = 8025 + PORT_OFFSET
+PREVIEW_PORT = 8081 + PORT_OFFSET
 
 
 class DevelopmentSettings(Settings):

@@ -15,7 +15,6 @@ from dev.simulator.mail import MailHandler
 from dev.simulator.persistence import load_state, save_state
 from dev.simulator.simulator import Simulator
 
-SMTP_PORT = 8025
 POLL_INTERVAL_SECONDS = 0.1
 SAVE_INTERVAL_SECONDS = 30
 WEBHOOK_TIMEOUT_SECONDS = 20
@@ -26,6 +25,7 @@ class SimulatorSettings(BaseSettings):
 
     api_url: str
     app_secret: str
+    smtp_port: int
     state_path: Path
 
 
@@ -51,7 +51,9 @@ def create_app() -> FastAPI:
     async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
         simulator = app.state.simulator
         smtp_server = await asyncio.get_running_loop().create_server(
-            lambda: SMTP(MailHandler(simulator.state), hostname="localhost"), "127.0.0.1", SMTP_PORT
+            lambda: SMTP(MailHandler(simulator.state), hostname="localhost"),
+            "127.0.0.1",
+            settings.smtp_port,
         )
         async with smtp_server, asyncio.TaskGroup() as task_group:
             tasks = [

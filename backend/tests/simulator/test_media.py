@@ -69,4 +69,4 @@ def test_voice_note_is_mono_opus():
 
     with av.open(BytesIO(encode_voice_note(wav_buffer.getvalue()))) as container:
         [stream] = container.streams.audio
-        assert (stream.codec_context.name, stream.channels) == ("opus", 1)
+        assert (stream.codec_context.name, stream.codec_context.channels) == ("opus", 1)
