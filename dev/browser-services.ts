@@ -1,3 +1,5 @@
+import './browser-language';
+
 import type { Services } from '@/lib/device/services';
 
 import { getDevelopmentApiUrl } from './api-url';
