@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Portal } from 'react-native-paper';
 
 import { authGroups, createEntryGuard } from './routes/auth';
+import { inboxScreens } from './routes/inbox';
 import { Tabs } from './tabs';
 
 /**
@@ -19,6 +20,7 @@ export const RootStack = createNativeStackNavigator({
       if: createEntryGuard('main'),
       screens: {
         Tabs,
+        ...inboxScreens,
       },
     },
   },

@@ -1,19 +1,42 @@
 import { configureApiClient } from '@/lib/api/client';
 import { startQueryRefetching } from '@/lib/api/query-client';
+import { restoreCaches, startCacheSaving } from '@/lib/cache/persistence';
 import { registerServices, type Services } from '@/lib/device/services';
+import { startDirectorySync } from '@/lib/directory/directory-sync';
+import { useOutboxStore } from '@/lib/outbox/outbox-store';
+import { startOutboxSending } from '@/lib/outbox/sender';
+import { startConnection } from '@/lib/realtime/connection';
+import { startMemberSubscriptions } from '@/lib/session/member-scope';
 import { startProfileSync } from '@/lib/session/profile-sync';
 import { useSessionStore } from '@/lib/session/session-store';
 import { startAppearanceSync, useAppearanceStore } from '@/lib/theme/appearance-store';
+import { useDraftStore } from '@/lib/threads/draft-store';
 
 /** Register `services` and load the stored state that the first screen needs. */
 export async function initializeApp(services: Services): Promise<void> {
   registerServices(services);
   configureApiClient();
-  await Promise.all([useSessionStore.persist.rehydrate(), useAppearanceStore.persist.rehydrate()]);
+  await Promise.all([
+    useSessionStore.persist.rehydrate(),
+    useAppearanceStore.persist.rehydrate(),
+    useOutboxStore.persist.rehydrate(),
+    useDraftStore.persist.rehydrate(),
+  ]);
+  await restoreCaches();
 }
 
 /** Start the subscriptions that last as long as the app is mounted. Returns the stop function. */
 export function startSubscriptions(): () => void {
-  const stopFunctions = [startAppearanceSync(), startProfileSync(), startQueryRefetching()];
+  const stopFunctions = [
+    startAppearanceSync(),
+    startProfileSync(),
+    startQueryRefetching(),
+    startMemberSubscriptions([
+      startCacheSaving,
+      startDirectorySync,
+      startOutboxSending,
+      startConnection,
+    ]),
+  ];
   return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
 }

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { InboxScreen } from '@/components/inbox/inbox-screen';
+import { InboxTabBadge } from '@/components/inbox/inbox-tab-badge';
 import { MoreScreen } from '@/components/more/more-screen';
 
 import { TabBar } from './tab-bar';
@@ -9,6 +11,15 @@ export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: {
+    Inbox: {
+      screen: InboxScreen,
+      options: createTabOptions({
+        titleKey: 'inbox.title',
+        icon: 'inbox-outline',
+        activeIcon: 'inbox',
+        badge: <InboxTabBadge />,
+      }),
+    },
     More: {
       screen: MoreScreen,
       options: createTabOptions({

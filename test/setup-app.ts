@@ -10,10 +10,12 @@ import { endSession } from '@/lib/session/session-store';
 
 import { fakeServer } from './fake-server';
 import { createFakeServices } from './fake-services';
+import { FakeWebSocket } from './fake-web-socket';
 
 configure({ asyncUtilTimeout: 5000 });
 notifyManager.setNotifyFunction((notifyObserver) => act(notifyObserver));
 client.setConfig({ adapter: (config) => fakeServer.handleRequest(config) });
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
 
 // An infinite gcTime starts no timer, which would keep Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();
@@ -31,5 +33,6 @@ afterEach(async () => {
   await cleanupAsync();
   endSession('signedOut');
   fakeServer.reset();
+  FakeWebSocket.instances = [];
   await AsyncStorage.clear();
 });

@@ -1,0 +1,5 @@
+import { ConversationScreen } from '@/components/conversation/conversation-screen';
+
+export const inboxScreens = {
+  Conversation: ConversationScreen,
+};

@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useIsAppActive } from '@/hooks/use-is-app-active';
+import { useSessionUser } from '@/hooks/use-session-user';
+import type { ConversationResponse } from '@/lib/api/generated';
+import { clearUnreadCount } from '@/lib/inbox/conversation-actions';
+import { useConnectionStore } from '@/lib/realtime/connection-store';
+
+/** Mark `conversation` as read while its loaded thread is on screen. */
+export function useMarkRead(conversation: ConversationResponse, isThreadLoaded: boolean): void {
+  const { id, unreadCount, unreadMentionUserIds, lastActivityAt } = conversation;
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const connectionStatus = useConnectionStore((state) => state.status);
+  const isMentioned = unreadMentionUserIds.includes(useSessionUser().id);
+  const shouldMarkRead =
+    isThreadLoaded && isFocused && isAppActive && (unreadCount > 0 || isMentioned);
+
+  useEffect(() => {
+    // After a failure the conversation stays unread until the next message or reconnect.
+    if (shouldMarkRead) clearUnreadCount(id).catch(() => undefined);
+  }, [id, shouldMarkRead, lastActivityAt, connectionStatus]);
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Avatar } from '@/components/ui/avatar';
+import { CountBadge } from '@/components/ui/count-badge';
+import { Touchable } from '@/components/ui/touchable';
+import { spacing } from '@/constants/theme';
+import { formatContactName } from '@/lib/directory/display-names';
+import { formatListTimestamp } from '@/lib/format/dates';
+import { useCachedConversation } from '@/lib/inbox/inbox-store';
+
+import { RowAssignee } from './row-assignee';
+import { RowLabels } from './row-labels';
+import { RowPreview } from './row-preview';
+
+const AVATAR_SIZE = 44;
+export const ROW_DIVIDER_INSET = AVATAR_SIZE + 2 * spacing.medium;
+
+type ConversationRowProps = {
+  conversationId: string;
+  /** The start of the current day, so that the timestamp re-renders after midnight. */
+  today: number;
+};
+
+/** Subscribes to its own conversation, so that an event re-renders no other row. */
+export const ConversationRow = memo(function ConversationRow({
+  conversationId,
+  today,
+}: ConversationRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const conversation = useCachedConversation(conversationId);
+  if (!conversation) return null;
+
+  const { contact, unreadCount, labelIds, assigneeId } = conversation;
+  const isUnread = unreadCount > 0;
+  const hasLabels = labelIds.length > 0;
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Conversation', { conversationId })}
+      style={styles.row}
+    >
+      <Avatar personId={contact.id} name={contact.name} size={AVATAR_SIZE} channel="whatsapp" />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText
+            variant="titleMedium"
+            weight={isUnread ? 'bold' : 'semibold'}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {formatContactName(contact)}
+          </AppText>
+          <AppText
+            variant="labelMedium"
+            weight={isUnread ? 'semibold' : 'regular'}
+            color={isUnread ? 'accent' : 'onSurfaceSubtle'}
+          >
+            {formatListTimestamp(conversation.lastActivityAt, today)}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <RowPreview conversation={conversation} />
+          {!hasLabels && <RowAssignee assigneeId={assigneeId} />}
+          {isUnread && (
+            <View role="img" aria-label={t('inbox.unread', { count: unreadCount })}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
+        </View>
+        {hasLabels && (
+          <View style={styles.line}>
+            <RowLabels labelIds={labelIds} />
+            <RowAssignee assigneeId={assigneeId} />
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.medium,
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.regular,
+  },
+  lines: { flex: 1, gap: spacing.xxsmall, justifyContent: 'center' },
+  line: { alignItems: 'center', flexDirection: 'row', gap: spacing.small, minHeight: 20 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyView } from '@/components/ui/empty-view';
+import type { IconName } from '@/constants/icons';
+import type { InboxFolder } from '@/lib/api/generated';
+import type { InboxQuery } from '@/lib/inbox/folders';
+import { updateInboxQuery } from '@/lib/inbox/selection-store';
+
+const FOLDER_ICONS: Record<InboxFolder, IconName> = {
+  new: 'inbox-outline',
+  assignedToMe: 'account-check-outline',
+  assigned: 'account-multiple-outline',
+  following: 'bell-outline',
+  mentions: 'at',
+  closed: 'check-circle-outline',
+};
+
+type EmptyFolderViewProps = { query: InboxQuery; newCount: number };
+
+export function EmptyFolderView({ query, newCount }: EmptyFolderViewProps) {
+  const { t } = useTranslation();
+
+  if (query.numberId || query.labelId) {
+    return (
+      <EmptyView
+        icon="filter-outline"
+        title={t('inbox.empty.title')}
+        message={t('inbox.empty.filtered')}
+        action={{
+          label: t('inbox.filters.clear'),
+          onPress: () => updateInboxQuery({ numberId: undefined, labelId: undefined }),
+        }}
+      />
+    );
+  }
+
+  const viewNewAction = {
+    label: t('inbox.empty.viewNew', { count: newCount }),
+    onPress: () => updateInboxQuery({ folder: 'new' }),
+  };
+  return (
+    <EmptyView
+      icon={FOLDER_ICONS[query.folder]}
+      title={t('inbox.empty.title')}
+      message={t(`inbox.empty.${query.folder}`)}
+      action={query.folder !== 'new' && newCount > 0 ? viewNewAction : undefined}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { AppState } from 'react-native';
+import type { StoreApi } from 'zustand';
+
+import { createCoalescedTask } from '@/lib/async/coalesced-task';
+import { getMemberKey } from '@/lib/session/member-scope';
+import { subscribeToSessionEnd, useSessionStore } from '@/lib/session/session-store';
+
+import { startSyncGeneration, useSyncStore } from './sync-store';
+
+const CHECKPOINT_KEY = 'crewline.cache.checkpoint';
+const SAVE_DELAY_MS = 500;
+
+type Cache = { key: string; serialize: () => string; restore: (json?: string | null) => void };
+type Checkpoint = { scope?: string; lastEventId?: number; syncedAt?: number };
+
+const caches: Cache[] = [];
+const modifiedCaches = new Set<Cache>();
+let lastWrite = Promise.resolve();
+let saveTask: ReturnType<typeof createCoalescedTask> | undefined;
+
+/** Persist a store of server data, and clear it on sign-out. `getSnapshot` bounds its size. */
+export function registerCache<State>(
+  name: string,
+  store: StoreApi<State>,
+  getSnapshot: (state: State) => State = (state) => state,
+): void {
+  const cache: Cache = {
+    key: `crewline.cache.${name}`,
+    serialize: () => JSON.stringify(getSnapshot(store.getState())),
+    restore: (json) => store.setState(json ? JSON.parse(json) : store.getInitialState(), true),
+  };
+  caches.push(cache);
+  store.subscribe(() => {
+    modifiedCaches.add(cache);
+    saveTask?.schedule();
+  });
+}
+
+/** The stored caches are valid only for the same member and the same version's API types. */
+function getCacheScope(): string {
+  return `${getMemberKey()}/${Constants.expoConfig?.version}`;
+}
+
+function enqueueWrite(write: () => Promise<void>): Promise<void> {
+  // After a failed write the stored state is unknown, so the next save writes every cache.
+  lastWrite = lastWrite
+    .then(write)
+    .catch(() => caches.forEach((cache) => modifiedCaches.add(cache)));
+  return lastWrite;
+}
+
+/** Write the caches before the checkpoint, so that the stored lastEventId is never ahead of them. */
+export function saveCaches(): Promise<void> {
+  return enqueueWrite(async () => {
+    const { lastEventId, syncedAt } = useSyncStore.getState();
+    const checkpoint: Checkpoint = { scope: getCacheScope(), lastEventId, syncedAt };
+    const entries = [...modifiedCaches].map((cache): [string, string] => [
+      cache.key,
+      cache.serialize(),
+    ]);
+    modifiedCaches.clear();
+    if (entries.length > 0) await AsyncStorage.multiSet(entries);
+    await AsyncStorage.setItem(CHECKPOINT_KEY, JSON.stringify(checkpoint));
+  });
+}
+
+function clearCaches(): Promise<void> {
+  caches.forEach((cache) => cache.restore());
+  startSyncGeneration();
+  const keys = [CHECKPOINT_KEY, ...caches.map((cache) => cache.key)];
+  return enqueueWrite(() => AsyncStorage.multiRemove(keys));
+}
+
+/** Load the signed-in member's caches. Unreadable caches are discarded and fetched again. */
+export async function restoreCaches(): Promise<void> {
+  try {
+    const checkpointJson = await AsyncStorage.getItem(CHECKPOINT_KEY);
+    const { scope, ...syncState }: Checkpoint = JSON.parse(checkpointJson ?? '{}');
+    if (scope !== getCacheScope()) return await clearCaches();
+    const jsonByKey = new Map(await AsyncStorage.multiGet(caches.map((cache) => cache.key)));
+    caches.forEach((cache) => cache.restore(jsonByKey.get(cache.key)));
+    useSyncStore.setState(syncState);
+  } catch {
+    await clearCaches();
+  }
+}
+
+/** Save shortly after each change and on leaving the foreground. Returns the stop function. */
+export function startCacheSaving(): () => void {
+  saveTask = createCoalescedTask(saveCaches, SAVE_DELAY_MS);
+  const unsubscribeFromSync = useSyncStore.subscribe(saveTask.schedule);
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState !== 'active') void saveCaches();
+  });
+  return () => {
+    saveTask?.cancel();
+    saveTask = undefined;
+    unsubscribeFromSync();
+    appStateSubscription.remove();
+  };
+}
+
+subscribeToSessionEnd(() => void clearCaches());
+
+useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+  if (session && previousSession && session.user.orgId !== previousSession.user.orgId) {
+    void clearCaches();
+  }
+});

@@ -1,0 +1,38 @@
+import { create } from 'zustand';
+
+import type {
+  LabelResponse,
+  NumberResponse,
+  OrganisationResponse,
+  UserResponse,
+} from '@/lib/api/generated';
+import { registerCache } from '@/lib/cache/persistence';
+
+type DirectoryState = {
+  organisation?: OrganisationResponse;
+  /** Includes deactivated users, whose names still appear on their messages. */
+  users: UserResponse[];
+  numbers: NumberResponse[];
+  labels: LabelResponse[];
+};
+
+/** The organisation's small lists, available offline. */
+export const useDirectoryStore = create<DirectoryState>(() => ({
+  users: [],
+  numbers: [],
+  labels: [],
+}));
+
+registerCache('directory', useDirectoryStore);
+
+export function useColleague(userId: string | null | undefined): UserResponse | undefined {
+  return useDirectoryStore((state) => state.users.find((user) => user.id === userId));
+}
+
+export function useBusinessNumber(numberId: string | undefined): NumberResponse | undefined {
+  return useDirectoryStore((state) => state.numbers.find((number) => number.id === numberId));
+}
+
+export function useLabel(labelId: string | undefined): LabelResponse | undefined {
+  return useDirectoryStore((state) => state.labels.find((label) => label.id === labelId));
+}

@@ -1,0 +1,36 @@
+import { QueryObserver } from '@tanstack/react-query';
+
+import {
+  getOrganisationOptions,
+  listLabelsOptions,
+  listNumbersOptions,
+  listNumbersQueryKey,
+  listUsersOptions,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
+import { queryClient } from '@/lib/api/query-client';
+import { invalidateOnEvents } from '@/lib/realtime/query-invalidation';
+
+import { useDirectoryStore } from './directory-store';
+
+/**
+ * Copy the results of the directory's queries into its store, so that invalidating one of their
+ * keys updates every screen. Returns the stop function.
+ */
+export function startDirectorySync(): () => void {
+  const stopFunctions = [
+    new QueryObserver(queryClient, getOrganisationOptions()).subscribe(({ data }) => {
+      if (data) useDirectoryStore.setState({ organisation: data });
+    }),
+    new QueryObserver(queryClient, listUsersOptions()).subscribe(({ data }) => {
+      if (data) useDirectoryStore.setState({ users: data.items });
+    }),
+    new QueryObserver(queryClient, listNumbersOptions()).subscribe(({ data }) => {
+      if (data) useDirectoryStore.setState({ numbers: data.items });
+    }),
+    new QueryObserver(queryClient, listLabelsOptions()).subscribe(({ data }) => {
+      if (data) useDirectoryStore.setState({ labels: data.items });
+    }),
+    invalidateOnEvents(['number.updated'], listNumbersQueryKey()),
+  ];
+  return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
+}

@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { ApiErrorCode } from '@/lib/api/api-error';
+import type { CreateMessageData } from '@/lib/api/generated';
+import { subscribeToSessionEnd } from '@/lib/session/session-store';
+
+export type MessageRequest = CreateMessageData['body'];
+
+type WithoutId<Request> = Request extends unknown ? Omit<Request, 'id'> : never;
+
+/** What the user composed. prepareRequest turns it into a MessageRequest. */
+export type OutboxContent = WithoutId<MessageRequest>;
+
+export type OutboxItem = {
+  /** Becomes the id of the message, which makes repeated requests idempotent. */
+  id: string;
+  conversationId: string;
+  authorId: string;
+  createdAt: string;
+  content: OutboxContent;
+  /** Set when the server refused the item. It is then sent again only if the user retries it. */
+  errorCode?: ApiErrorCode;
+};
+
+/** `items` holds the messages that the server has not stored yet, oldest first. */
+type OutboxState = { items: OutboxItem[] };
+
+export const useOutboxStore = create<OutboxState>()(
+  persist((): OutboxState => ({ items: [] }), {
+    name: 'crewline.outbox',
+    skipHydration: true,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function updateOutboxItem(itemId: string, changes: Partial<OutboxItem>): void {
+  useOutboxStore.setState(({ items }) => ({
+    items: items.map((item) => (item.id === itemId ? { ...item, ...changes } : item)),
+  }));
+}
+
+export function removeOutboxItem(itemId: string): void {
+  const { items } = useOutboxStore.getState();
+  const remainingItems = items.filter((item) => item.id !== itemId);
+  if (remainingItems.length < items.length) useOutboxStore.setState({ items: remainingItems });
+}
+
+export function useOutboxItem(itemId: string): OutboxItem | undefined {
+  return useOutboxStore((state) => state.items.find((item) => item.id === itemId));
+}
+
+subscribeToSessionEnd((reason) => {
+  if (reason === 'signedOut') useOutboxStore.setState({ items: [] });
+});

@@ -1,0 +1,47 @@
+import type { inbox as english } from '../en/inbox';
+
+export const inbox: typeof english = {
+  title: 'Inbox',
+  folderList: 'Mappen',
+  folders: {
+    new: 'Nieuw',
+    assignedToMe: 'Voor mij',
+    assigned: 'Toegewezen',
+    following: 'Gevolgd',
+    mentions: 'Vermeldingen',
+    closed: 'Gesloten',
+  },
+  filters: {
+    byNumber: 'Filter op nummer',
+    allNumbers: 'Alle nummers',
+    byLabel: 'Filter op label',
+    allLabels: 'Alle labels',
+    labels: 'Labels',
+    clear: 'Filters wissen',
+  },
+  unknownContact: 'Onbekend contact',
+  unread_one: '{{count}} ongelezen bericht',
+  unread_other: '{{count}} ongelezen berichten',
+  notDelivered: 'Bericht niet afgeleverd',
+  loadFailed: 'Kan je inbox niet laden',
+  olderConversations: 'Oudere gesprekken',
+  nextPageFailed: 'Meer laden lukt niet. Probeer opnieuw',
+  empty: {
+    title: 'Geen gesprekken in deze map',
+    new: 'Als een klant schrijft, wacht het gesprek hier tot iemand het oppakt.',
+    assignedToMe: 'Gesprekken die je beantwoordt of van een collega krijgt, staan hier.',
+    assigned: 'Alles waar jij en je collega’s aan werken, staat hier.',
+    following: 'Volg een gesprek om het hier in de gaten te houden.',
+    mentions: 'Als een collega je @vermeldt in een notitie, staat het gesprek hier.',
+    closed: 'Afgeronde gesprekken blijven hier tot de klant weer schrijft.',
+    filtered: 'Niets past hier bij het gekozen nummer of label.',
+    viewNew_one: 'Bekijk {{count}} nieuw gesprek',
+    viewNew_other: 'Bekijk {{count}} nieuwe gesprekken',
+  },
+  offline: {
+    savedAt: 'Bewaard om {{time}}',
+    savedOn: 'Bewaard op {{date}}',
+    queued_one: '{{count}} bericht in wachtrij',
+    queued_other: '{{count}} berichten in wachtrij',
+  },
+};
