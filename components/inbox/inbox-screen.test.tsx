@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 
 import { saveCaches } from '@/lib/cache/persistence';
 import { useDirectoryStore } from '@/lib/directory/directory-store';
@@ -88,7 +88,8 @@ test('updates the folder counts after an event', async () => {
 
   await emitUpdate(inbox.updateConversation(anna.id, { assigneeId: 'user-sanne' }));
 
-  expect(await screen.findByRole('tab', { name: /Assigned to me\s*1/ })).toBeOnTheScreen();
+  const folderChip = screen.getByRole('tab', { name: /Assigned to me/ });
+  expect(await within(folderChip).findByText('1')).toBeOnTheScreen();
 });
 
 test('loads the next page when the end of the list is visible', async () => {

@@ -20,7 +20,10 @@ const modifiedCaches = new Set<Cache>();
 let lastWrite = Promise.resolve();
 let saveTask: ReturnType<typeof createCoalescedTask> | undefined;
 
-/** Persist a store of server data, and clear it on sign-out. `getSnapshot` bounds its size. */
+/**
+ * Persist a store of server data, and clear it on sign-out. `getSnapshot` bounds its size. Call
+ * this at module scope, so that it precedes restoreCaches.
+ */
 export function registerCache<State>(
   name: string,
   store: StoreApi<State>,

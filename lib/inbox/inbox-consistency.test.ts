@@ -71,8 +71,10 @@ async function runSteps(inbox, queries, steps) {
     if (type === 'loadNextPage') void loadNextListPage(queries[index % queries.length]);
     if (type === 'deliverResponse')
       pendingResponses.splice(index % pendingResponses.length, 1)[0]?.();
-    if (type === 'restart') useInboxStore.setState(getInboxSnapshot);
-    if (type === 'restart') pendingResponses.length = 0;
+    if (type === 'restart') {
+      useInboxStore.setState(getInboxSnapshot);
+      pendingResponses.length = 0;
+    }
     await flushPromises();
   }
 

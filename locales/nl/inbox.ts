@@ -41,7 +41,7 @@ export const inbox: typeof english = {
   offline: {
     savedAt: 'Bewaard om {{time}}',
     savedOn: 'Bewaard op {{date}}',
-    queued_one: '{{count}} bericht in wachtrij',
-    queued_other: '{{count}} berichten in wachtrij',
+    queued_one: '{{count}} in wachtrij',
+    queued_other: '{{count}} in wachtrij',
   },
 };
