@@ -37,5 +37,5 @@ export function createTabOptions({
 }
 
 const styles = StyleSheet.create({
-  badge: { alignItems: 'flex-start', left: 34, position: 'absolute', top: -3, width: 44 },
+  badge: { alignItems: 'flex-start', left: 33, position: 'absolute', top: -5, width: 52 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 
 import { HeaderTitle } from './header-title';
 import { IconButton } from './icon-button';
@@ -60,6 +60,7 @@ export function BottomSheet({
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.modal}
+        contentContainerStyle={styles.surface}
       >
         <SheetPanel isVisible={isVisible} onDismiss={onDismiss} header={header}>
           {isScrollable ? (
@@ -78,6 +79,7 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  surface: { borderRadius: radii.large },
   header: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -23,6 +23,7 @@ export function Dialog({ title, message, icon, tone, onDismiss, children }: Dial
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.modal}
+        contentContainerStyle={styles.card}
       >
         <Card role="alertdialog" aria-label={title} padding="none" style={styles.card}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -43,7 +44,7 @@ export function Dialog({ title, message, icon, tone, onDismiss, children }: Dial
 
 const styles = StyleSheet.create({
   modal: { padding: spacing.xxlarge },
-  card: { borderRadius: radii.large },
+  card: { borderRadius: radii.large, flexShrink: 1 },
   content: { gap: spacing.medium, padding: spacing.xlarge },
   text: { gap: spacing.xsmall, paddingBottom: spacing.xsmall },
 });
