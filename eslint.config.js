@@ -9,6 +9,10 @@ const INDEX_MODULES = [
   { name: 'date-fns/locale', message: "Import one locale, as in 'date-fns/locale/nl'." },
   { name: '@expo/vector-icons', message: "Use Icon from '@/components/ui/icon'." },
   { name: '@expo-google-fonts/inter', message: 'Import each font weight from its module.' },
+  ...['zod', 'zod/mini', 'zod/v4'].map((name) => ({
+    name,
+    message: "Import 'zod/v3', which has no locale modules.",
+  })),
 ].map((restriction) => ({ ...restriction, allowTypeImports: true }));
 
 /** Forbid source files matching `files` to import from the top-level `directories`. */

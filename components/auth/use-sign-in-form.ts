@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { signInWithPasswordMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { playHaptic } from '@/lib/feedback/haptics';
@@ -11,7 +11,7 @@ import { emailSchema } from '@/lib/validation/fields';
 
 const credentialsSchema = z.object({
   email: emailSchema,
-  password: z.string().check(z.minLength(1, { error: () => i18n.t('auth.passwordRequired') })),
+  password: z.string().min(1, i18n.t('auth.passwordRequired')),
 });
 
 export function useSignInForm() {

@@ -1,11 +1,11 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { i18n } from '@/lib/i18n';
 
-export const requiredTextSchema = z
-  .string()
-  .check(z.trim(), z.minLength(1, { error: () => i18n.t('common.requiredField') }));
+export const requiredTextSchema = z.string().trim().min(1, i18n.t('common.requiredField'));
 
+// z.string().email() rejects addresses with non-ASCII characters.
 export const emailSchema = z
   .string()
-  .check(z.trim(), z.regex(z.regexes.unicodeEmail, { error: () => i18n.t('common.invalidEmail') }));
+  .trim()
+  .regex(/^[^\s@]+@[^\s@]+$/, i18n.t('common.invalidEmail'));
