@@ -50,9 +50,8 @@ export const test = baseTest.extend<Fixtures>({
     await provide(page);
     await page.close();
   },
-  network: async ({ page }, provide) => {
-    await provide(await createNetwork(page));
-  },
+  // Automatic, because it must intercept the socket before a beforeEach hook opens the app.
+  network: [async ({ page }, provide) => provide(await createNetwork(page)), { auto: true }],
 });
 
 export { expect };
