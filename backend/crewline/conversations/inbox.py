@@ -4,13 +4,22 @@ from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, TextClause, and_, bindparam, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    TextClause,
+    and_,
+    any_,
+    bindparam,
+    func,
+    literal_column,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.contacts.models import Contact
 from crewline.contacts.schemas import ContactResponse
 from crewline.conversations.models import (
-    HAS_LABELS,
     IS_ASSIGNED,
     IS_CLOSED,
     IS_NEW,
@@ -28,16 +37,18 @@ MAX_FOLDER_COUNT = 100
 
 Condition = ColumnElement[bool] | TextClause
 
+FOLLOWED_IDS = select(Follow.conversation_id).filter_by(user_id=bindparam("user_id"))
+MENTIONED_IDS = select(Mention.conversation_id).filter_by(
+    user_id=bindparam("user_id"), read_at=None
+)
+
 FOLDER_CONDITIONS: dict[InboxFolder, Condition] = {
     InboxFolder.NEW: IS_NEW,
     InboxFolder.ASSIGNED_TO_ME: and_(IS_ASSIGNED, Conversation.assignee_id == bindparam("user_id")),
     InboxFolder.ASSIGNED: IS_ASSIGNED,
-    InboxFolder.FOLLOWING: Conversation.id.in_(
-        select(Follow.conversation_id).filter_by(user_id=bindparam("user_id"))
-    ),
-    InboxFolder.MENTIONS: Conversation.id.in_(
-        select(Mention.conversation_id).filter_by(user_id=bindparam("user_id"), read_at=None)
-    ),
+    # Unlike IN, ANY(ARRAY(...)) reads the user's rows first and never scans the conversations.
+    InboxFolder.FOLLOWING: Conversation.id == any_(func.array(FOLLOWED_IDS.scalar_subquery())),
+    InboxFolder.MENTIONS: Conversation.id == any_(func.array(MENTIONED_IDS.scalar_subquery())),
     InboxFolder.CLOSED: IS_CLOSED,
 }
 
@@ -85,7 +96,7 @@ def _build_conditions(folder: InboxFolder, *, has_number: bool, has_label: bool)
     if has_number:
         conditions.append(Conversation.number_id == bindparam("number_id"))
     if has_label:
-        conditions += [HAS_LABELS, Conversation.label_ids.contains(bindparam("label_ids"))]
+        conditions.append(Conversation.label_ids.contains(bindparam("label_ids")))
     return conditions
 
 
@@ -112,7 +123,7 @@ def _build_count_query(*, has_number: bool, has_label: bool) -> Executable:
             select(Conversation.id)
             .where(*conditions)
             .order_by(Conversation.last_activity_at.desc())
-            .limit(MAX_FOLDER_COUNT)
+            .limit(literal_column(str(MAX_FOLDER_COUNT)))
         )
         counts.append(select(func.count()).select_from(rows.subquery()).label(field_name))
     return select(*counts)

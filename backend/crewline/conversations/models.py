@@ -17,9 +17,9 @@ ConversationId = Annotated[UUID, mapped_column(ForeignKey("conversations.id", on
 IS_NEW = text("status <> 'closed' AND assignee_id IS NULL")
 IS_ASSIGNED = text("status <> 'closed' AND assignee_id IS NOT NULL")
 IS_CLOSED = text("status = 'closed'")
-HAS_LABELS = text("label_ids <> '{}'")
 
-SORT_COLUMNS = ("last_activity_at", "id")
+# The trailing number_id lets the number filter skip rows without reading the table.
+FOLDER_COLUMNS = ("last_activity_at", "id", "number_id")
 
 
 class ConversationStatus(StrEnum):
@@ -32,19 +32,21 @@ class Conversation(Base):
     __tablename__ = "conversations"
     __table_args__ = (
         UniqueConstraint("contact_id", "number_id"),
-        Index("ix_conversations_activity", "org_id", *SORT_COLUMNS),
-        Index("ix_conversations_number", "number_id", *SORT_COLUMNS),
-        Index("ix_conversations_new", "org_id", *SORT_COLUMNS, postgresql_where=IS_NEW),
-        Index("ix_conversations_assigned", "org_id", *SORT_COLUMNS, postgresql_where=IS_ASSIGNED),
+        Index("ix_conversations_new", "org_id", *FOLDER_COLUMNS, postgresql_where=IS_NEW),
+        Index("ix_conversations_assigned", "org_id", *FOLDER_COLUMNS, postgresql_where=IS_ASSIGNED),
         Index(
-            "ix_conversations_assignee", "assignee_id", *SORT_COLUMNS, postgresql_where=IS_ASSIGNED
+            "ix_conversations_assignee",
+            "assignee_id",
+            *FOLDER_COLUMNS,
+            postgresql_where=IS_ASSIGNED,
         ),
-        Index("ix_conversations_closed", "org_id", *SORT_COLUMNS, postgresql_where=IS_CLOSED),
+        Index("ix_conversations_closed", "org_id", *FOLDER_COLUMNS, postgresql_where=IS_CLOSED),
         Index(
             "ix_conversations_labels",
             "label_ids",
             postgresql_using="gin",
-            postgresql_where=HAS_LABELS,
+            # Every query would otherwise scan the index's list of pending entries.
+            postgresql_with={"fastupdate": "off"},
         ),
     )
 

@@ -233,29 +233,23 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        "ix_conversations_activity",
-        "conversations",
-        ["org_id", "last_activity_at", "id"],
-        unique=False,
-    )
-    op.create_index(
         "ix_conversations_assigned",
         "conversations",
-        ["org_id", "last_activity_at", "id"],
+        ["org_id", "last_activity_at", "id", "number_id"],
         unique=False,
         postgresql_where=sa.text("status <> 'closed' AND assignee_id IS NOT NULL"),
     )
     op.create_index(
         "ix_conversations_assignee",
         "conversations",
-        ["assignee_id", "last_activity_at", "id"],
+        ["assignee_id", "last_activity_at", "id", "number_id"],
         unique=False,
         postgresql_where=sa.text("status <> 'closed' AND assignee_id IS NOT NULL"),
     )
     op.create_index(
         "ix_conversations_closed",
         "conversations",
-        ["org_id", "last_activity_at", "id"],
+        ["org_id", "last_activity_at", "id", "number_id"],
         unique=False,
         postgresql_where=sa.text("status = 'closed'"),
     )
@@ -265,20 +259,14 @@ def upgrade() -> None:
         ["label_ids"],
         unique=False,
         postgresql_using="gin",
-        postgresql_where=sa.text("label_ids <> '{}'"),
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
         "ix_conversations_new",
         "conversations",
-        ["org_id", "last_activity_at", "id"],
+        ["org_id", "last_activity_at", "id", "number_id"],
         unique=False,
         postgresql_where=sa.text("status <> 'closed' AND assignee_id IS NULL"),
-    )
-    op.create_index(
-        "ix_conversations_number",
-        "conversations",
-        ["number_id", "last_activity_at", "id"],
-        unique=False,
     )
     op.create_table(
         "follows",
@@ -401,7 +389,6 @@ def downgrade() -> None:
     op.drop_table("messages")
     op.drop_index(op.f("ix_follows_conversation_id"), table_name="follows")
     op.drop_table("follows")
-    op.drop_index("ix_conversations_number", table_name="conversations")
     op.drop_index(
         "ix_conversations_new",
         table_name="conversations",
@@ -411,7 +398,7 @@ def downgrade() -> None:
         "ix_conversations_labels",
         table_name="conversations",
         postgresql_using="gin",
-        postgresql_where=sa.text("label_ids <> '{}'"),
+        postgresql_with={"fastupdate": "off"},
     )
     op.drop_index(
         "ix_conversations_closed",
@@ -428,7 +415,6 @@ def downgrade() -> None:
         table_name="conversations",
         postgresql_where=sa.text("status <> 'closed' AND assignee_id IS NOT NULL"),
     )
-    op.drop_index("ix_conversations_activity", table_name="conversations")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_contact_aliases_contact_id"), table_name="contact_aliases")
     op.drop_table("contact_aliases")
