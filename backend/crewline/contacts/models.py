@@ -18,6 +18,8 @@ class Contact(Base):
     name: Mapped[str | None]
     is_name_set_by_staff: Mapped[bool] = mapped_column(default=False)
     language: Mapped[str]
+    # Broadcasts skip the contact while this is set.
+    is_opted_out: Mapped[bool] = mapped_column(default=False, server_default="false")
     created_at: Mapped[CreatedAt]
 
 

@@ -8,3 +8,4 @@ class ContactResponse(ResponseModel):
     phone_e164: str | None
     name: str | None
     language: str
+    is_opted_out: bool
