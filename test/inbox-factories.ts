@@ -60,6 +60,13 @@ export function buildMessage(overrides: Partial<MessageResponse> = {}): MessageR
     errorCode: null,
     createdAt: new Date().toISOString(),
     providerSentAt: null,
+    attachment: null,
+    location: null,
+    contactCards: null,
+    activity: null,
+    quotedMessage: null,
+    mentionedUserIds: null,
+    reaction: null,
     version: 1,
     ...overrides,
   };

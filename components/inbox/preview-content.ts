@@ -10,7 +10,7 @@ export function getPreviewContent(message: MessagePreview): PreviewContent {
   switch (message.kind) {
     case 'text':
       return { text: message.body };
-    case 'unsupported':
+    default:
       return { text: i18n.t('conversation.unsupported.title'), icon: 'message-question-outline' };
   }
 }

@@ -19,4 +19,10 @@ export const errors = {
 
   service_window_closed: 'The 24-hour window has closed. Only a template can be sent.',
   message_not_failed: 'This message has already been sent again.',
+
+  empty_file: 'That file is empty.',
+  unsupported_file_type: 'That type of file isn’t supported.',
+
+  invalid_phone_number: 'That isn’t a valid phone number. For another country, start with +.',
+  label_name_taken: 'There is already a label with this name.',
 } satisfies Record<ApiErrorCode, string>;

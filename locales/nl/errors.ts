@@ -19,4 +19,10 @@ export const errors: typeof english = {
 
   service_window_closed: 'Het 24-uursvenster is gesloten. Je kunt alleen een sjabloon sturen.',
   message_not_failed: 'Dit bericht is al opnieuw verzonden.',
+
+  empty_file: 'Dit bestand is leeg.',
+  unsupported_file_type: 'Dit type bestand wordt niet ondersteund.',
+
+  invalid_phone_number: 'Dit is geen geldig telefoonnummer. Begin voor een ander land met +.',
+  label_name_taken: 'Er is al een label met deze naam.',
 };

@@ -2,13 +2,15 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewline.composer.attachments import build_media_message
+from crewline.composer.notes import create_note
 from crewline.conversations.message_types import MessageStatus
 from crewline.conversations.models import Conversation
 from crewline.conversations.service_window import require_open_service_window
 from crewline.core.errors import ConflictError, ErrorCode
 from crewline.messages.models import Message
 from crewline.messages.replies import queue_user_reply
-from crewline.messages.schemas import TextMessageRequest
+from crewline.messages.schemas import MediaMessageRequest, MessageRequest, NoteRequest
 from crewline.messages.service import enqueue_delivery, lock_message, set_message_status
 
 
@@ -17,7 +19,7 @@ async def create_message(
     conversation: Conversation,
     *,
     author_id: UUID,
-    request: TextMessageRequest,
+    request: MessageRequest,
 ) -> Message:
     """Store the message of request, or return it if request.id is already stored."""
     stored_message = await session.get(Message, request.id)
@@ -27,8 +29,14 @@ async def create_message(
             raise ConflictError(ErrorCode.CONFLICT, detail)
         return stored_message
 
+    if isinstance(request, NoteRequest):
+        return await create_note(session, conversation, author_id=author_id, request=request)
+
     require_open_service_window(conversation)
-    message = Message(**request.model_dump())
+    if isinstance(request, MediaMessageRequest):
+        message = await build_media_message(session, conversation, request)
+    else:
+        message = Message(**request.model_dump())
     await queue_user_reply(session, conversation, message, author_id=author_id)
     return message
 
@@ -43,6 +51,7 @@ async def retry_message(session: AsyncSession, *, org_id: UUID, message_id: UUID
 
     message.retry_count += 1
     message.provider_message_id = None
+    message.provider_media_id = None
     message.send_started_at = None
     message.refusal_count = 0
     message.backoff_until = None

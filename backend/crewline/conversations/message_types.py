@@ -3,6 +3,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
+from crewline.attachments.models import AttachmentKind
 from crewline.core.schemas import ResponseModel
 
 
@@ -13,6 +14,12 @@ class MessageDirection(StrEnum):
 
 class MessageKind(StrEnum):
     TEXT = auto()
+    MEDIA = auto()
+    LOCATION = auto()
+    CONTACTS = auto()
+    NOTE = auto()
+    # A system line about an assignment or a change of status.
+    ACTIVITY = auto()
     # A placeholder for content that WhatsApp does not pass on or that Crewline cannot show.
     UNSUPPORTED = auto()
 
@@ -40,3 +47,4 @@ class MessagePreview(ResponseModel):
     author_type: AuthorType
     author_id: UUID | None
     status: MessageStatus
+    attachment_kind: AttachmentKind | None = None

@@ -25,6 +25,14 @@ class ErrorCode(StrEnum):
     SERVICE_WINDOW_CLOSED = auto()
     MESSAGE_NOT_FAILED = auto()
 
+    # Files
+    EMPTY_FILE = auto()
+    UNSUPPORTED_FILE_TYPE = auto()
+
+    # Contacts and labels
+    INVALID_PHONE_NUMBER = auto()
+    LABEL_NAME_TAKEN = auto()
+
 
 class DomainError(Exception):
     status: ClassVar[HTTPStatus]
@@ -54,6 +62,10 @@ class NotFoundError(DomainError):
 
 class ConflictError(DomainError):
     status = HTTPStatus.CONFLICT
+
+
+class BodyTooLargeError(DomainError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
 
 
 class InvalidInputError(DomainError):

@@ -25,6 +25,9 @@ class Settings(BaseSettings):
     whatsapp_verify_token: SecretStr
     whatsapp_api_url: BaseUrl = "https://graph.facebook.com/v26.0"
 
+    app_bundle_id: str = "app.crewline"
+    push_relay_url: BaseUrl | None = None
+
 
 def load_settings() -> Settings:
     """Read the environment, or exit with one line per missing or invalid variable."""

@@ -7,7 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewline.conversations.models import Conversation
 from crewline.conversations.service_window import is_service_window_open
 from crewline.core.clock import get_current_time
+from crewline.core.jobs import enqueue_job
+from crewline.delivery.media_upload import is_upload_required
 from crewline.delivery.transitions import fail_message, find_oldest_queued_message
+from crewline.messages.jobs import UploadMediaJob
 from crewline.messages.models import DeliveryErrorCode, Message
 from crewline.numbers.models import BusinessNumber
 
@@ -33,6 +36,11 @@ async def claim_next_message(
         return None
     if not is_service_window_open(conversation):
         await fail_message(session, conversation, message, DeliveryErrorCode.SERVICE_WINDOW_CLOSED)
+        return None
+    if is_upload_required(message):
+        # The upload job ends this backoff, which prevents a second upload in the meantime.
+        message.backoff_until = now + UploadMediaJob.timeout
+        enqueue_job(session, UploadMediaJob(org_id=message.org_id, message_id=message.id))
         return None
     number = await session.get_one(BusinessNumber, conversation.number_id)
     message.send_started_at = now

@@ -13,6 +13,7 @@ from crewline.conversations.message_types import MessageStatus
 from crewline.conversations.models import Conversation
 from crewline.delivery.attempts import AttemptId, format_attempt_id
 from crewline.delivery.claims import DeliveryClaim
+from crewline.delivery.content import build_message_content
 from crewline.delivery.refusals import TEMPORARY_ERRORS_BY_PROVIDER_CODE, apply_refusal
 from crewline.delivery.transitions import advance_status, schedule_resend
 from crewline.messages.models import DeliveryErrorCode, Message
@@ -25,12 +26,7 @@ from crewline.providers.whatsapp.errors import (
     WhatsAppRefusalError,
     WhatsAppUnknownOutcomeError,
 )
-from crewline.providers.whatsapp.messages import (
-    Recipient,
-    SendResult,
-    build_text_content,
-    send_message,
-)
+from crewline.providers.whatsapp.messages import Recipient, SendResult, send_message
 from crewline.runtime.context import ServerContext
 
 SendOutcome = SendResult | WhatsAppRefusalError | WhatsAppConnectionError
@@ -62,7 +58,7 @@ async def _request_send(context: ServerContext, claim: DeliveryClaim) -> SendRes
         context.providers.whatsapp,
         decrypt_credentials(context.settings, claim.number),
         recipient=Recipient(contact.phone_e164, contact.wa_user_id),
-        content=build_text_content(claim.message.body),
+        content=build_message_content(claim.message),
         callback_data=format_attempt_id(AttemptId(claim.message.id, claim.message.retry_count)),
     )
 

@@ -5,9 +5,11 @@ from sqlalchemy import select
 from crewline.conversations.service import lock_conversation
 from crewline.core.clock import get_current_time
 from crewline.delivery.claims import claim_next_message
+from crewline.delivery.media_upload import upload_message_media
+from crewline.delivery.read_receipts import send_read_receipt
 from crewline.delivery.sender import send_claimed_message
 from crewline.delivery.transitions import fail_message
-from crewline.messages.jobs import DeliverNextMessageJob
+from crewline.messages.jobs import DeliverNextMessageJob, SendReadReceiptJob, UploadMediaJob
 from crewline.messages.models import IS_QUEUED, DeliveryErrorCode, Message
 from crewline.runtime.context import ServerContext
 from crewline.runtime.task_router import TaskRouter
@@ -15,6 +17,8 @@ from crewline.runtime.task_router import TaskRouter
 CONFIRMATION_TIMEOUT = timedelta(minutes=2)
 
 tasks = TaskRouter()
+tasks.handle_job(UploadMediaJob)(upload_message_media)
+tasks.handle_job(SendReadReceiptJob)(send_read_receipt)
 
 
 @tasks.handle_job(DeliverNextMessageJob)

@@ -1,6 +1,9 @@
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from crewline.core.jobs import JobPayload
+from crewline.core.jobs import JobPayload, JobQueue
+
+MEDIA_TRANSFER_TIMEOUT = timedelta(minutes=5)
 
 
 class DeliverNextMessageJob(JobPayload):
@@ -10,3 +13,40 @@ class DeliverNextMessageJob(JobPayload):
 
     org_id: UUID
     conversation_id: UUID
+
+
+class UploadMediaJob(JobPayload):
+    """Upload the file of a queued message to Meta, then deliver the message."""
+
+    job_name = "upload_media"
+    queue = JobQueue.MEDIA
+    timeout = MEDIA_TRANSFER_TIMEOUT
+
+    org_id: UUID
+    message_id: UUID
+
+
+class SendReadReceiptJob(JobPayload):
+    job_name = "send_read_receipt"
+
+    org_id: UUID
+    conversation_id: UUID
+    read_until: datetime
+
+
+class ProcessInboundMessageJob(JobPayload):
+    """All work that follows a customer's message, so that its webhook inserts one job."""
+
+    job_name = "process_inbound_message"
+
+    org_id: UUID
+    message_id: UUID
+
+
+class DownloadMediaJob(JobPayload):
+    job_name = "download_media"
+    queue = JobQueue.MEDIA
+    timeout = MEDIA_TRANSFER_TIMEOUT
+
+    org_id: UUID
+    message_id: UUID

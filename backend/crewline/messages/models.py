@@ -5,14 +5,18 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from crewline.attachments.models import AttachmentKind
+from crewline.attachments.schemas import AttachmentResponse
 from crewline.conversations.message_types import (
     AuthorType,
     MessageDirection,
     MessageKind,
+    MessagePreview,
     MessageStatus,
 )
 from crewline.conversations.models import ConversationId
-from crewline.core.models import Base, PrimaryKey
+from crewline.core.models import Base, PrimaryKey, PydanticJson
+from crewline.messages.content import Activity, ContactCard, SharedLocation
 
 IS_QUEUED = text("status = 'queued'")
 
@@ -62,6 +66,19 @@ class Message(Base):
     # Meta's timestamp of an inbound message.
     provider_sent_at: Mapped[datetime | None]
 
+    # Data of particular kinds, copied into the row so that a thread needs no other table.
+    attachment: Mapped[AttachmentResponse | None] = mapped_column(PydanticJson(AttachmentResponse))
+    location: Mapped[SharedLocation | None] = mapped_column(PydanticJson(SharedLocation))
+    contact_cards: Mapped[list[ContactCard] | None] = mapped_column(PydanticJson(list[ContactCard]))
+    activity: Mapped[Activity | None] = mapped_column(PydanticJson(Activity))
+    quoted_message: Mapped[MessagePreview | None] = mapped_column(PydanticJson(MessagePreview))
+    mentioned_user_ids: Mapped[list[UUID] | None]
+    # The customer's emoji on this message.
+    reaction: Mapped[str | None]
+    reacted_at: Mapped[datetime | None]
+    # Meta's id of the attachment's file.
+    provider_media_id: Mapped[str | None]
+
     # How often a user chose Retry. Each retry is a new delivery attempt.
     retry_count: Mapped[int] = mapped_column(default=0)
     # Committed before the request to Meta. While it is set, the attempt is never sent again.
@@ -69,3 +86,7 @@ class Message(Base):
     # Temporary refusals within this attempt, and the end of the resulting backoff.
     refusal_count: Mapped[int] = mapped_column(default=0)
     backoff_until: Mapped[datetime | None]
+
+    @property
+    def attachment_kind(self) -> AttachmentKind | None:
+        return self.attachment.kind if self.attachment else None

@@ -1,32 +1,72 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StringConstraints, model_validator
 
+from crewline.attachments.schemas import AttachmentResponse
 from crewline.conversations.message_types import (
     AuthorType,
     MessageDirection,
     MessageKind,
+    MessagePreview,
     MessageStatus,
 )
 from crewline.core.events import Event
 from crewline.core.schemas import LanguageCode, RequestModel, ResponseModel
+from crewline.messages.content import Activity, ContactCard, SharedLocation
 from crewline.messages.models import DeliveryErrorCode
 
 MAX_TEXT_LENGTH = 4096
+MAX_CAPTION_LENGTH = 1024
+MAX_NOTE_LENGTH = 10_000
 
 MessageText = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_TEXT_LENGTH)
 ]
+CaptionText = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_CAPTION_LENGTH)
+]
+NoteText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_NOTE_LENGTH)]
+ClientMessageId = Annotated[
+    UUID, Field(description="Chosen by the client. Repeating it returns the stored message.")
+]
 
 
 class TextMessageRequest(RequestModel):
-    id: UUID = Field(description="Chosen by the client. Repeating it returns the stored message.")
+    id: ClientMessageId
     kind: Literal[MessageKind.TEXT]
     body: MessageText
     body_original: MessageText | None = None
     lang_original: LanguageCode | None = None
+
+
+class MediaMessageRequest(RequestModel):
+    id: ClientMessageId
+    kind: Literal[MessageKind.MEDIA]
+    attachment_id: UUID
+    body: CaptionText = ""
+    body_original: CaptionText | None = None
+    lang_original: LanguageCode | None = None
+
+
+class NoteRequest(RequestModel):
+    id: ClientMessageId
+    kind: Literal[MessageKind.NOTE]
+    body: NoteText
+    attachment_id: UUID | None = None
+    mentioned_user_ids: list[UUID] = Field(default_factory=list)
+
+    @model_validator(mode="after")
+    def require_content(self) -> Self:
+        if not self.body and self.attachment_id is None:
+            raise ValueError("a note requires body or attachmentId")
+        return self
+
+
+MessageRequest = Annotated[
+    TextMessageRequest | MediaMessageRequest | NoteRequest, Field(discriminator="kind")
+]
 
 
 class MessageResponse(ResponseModel):
@@ -45,6 +85,19 @@ class MessageResponse(ResponseModel):
     created_at: datetime = Field(description="Arrival time. (createdAt, id) orders the thread.")
     provider_sent_at: datetime | None = Field(description="When the customer sent the message.")
     version: int
+    attachment: AttachmentResponse | None
+    location: SharedLocation | None
+    contact_cards: list[ContactCard] | None
+    activity: Activity | None
+    quoted_message: MessagePreview | None
+    mentioned_user_ids: list[UUID] | None
+    reaction: str | None
+
+
+class MentionResponse(ResponseModel):
+    conversation_id: UUID
+    message_id: UUID
+    user_id: UUID
 
 
 class MessageNewEvent(Event):
@@ -55,3 +108,15 @@ class MessageNewEvent(Event):
 class MessageStatusEvent(Event):
     type: Literal["message.status"] = "message.status"
     data: MessageResponse
+
+
+class MessageUpdatedEvent(Event):
+    """A field other than status changed."""
+
+    type: Literal["message.updated"] = "message.updated"
+    data: MessageResponse
+
+
+class MentionNewEvent(Event):
+    type: Literal["mention.new"] = "mention.new"
+    data: MentionResponse

@@ -13,7 +13,7 @@ from crewline.core.events import record_event
 from crewline.core.jobs import enqueue_job
 from crewline.messages.jobs import DeliverNextMessageJob
 from crewline.messages.models import DeliveryErrorCode, Message
-from crewline.messages.schemas import MessageNewEvent, MessageStatusEvent
+from crewline.messages.schemas import MessageNewEvent, MessageStatusEvent, MessageUpdatedEvent
 
 PREVIEW_LENGTH = 120
 
@@ -68,6 +68,15 @@ def set_message_status(
     _refresh_preview(session, conversation, message)
 
 
+def record_message_update(
+    session: AsyncSession, conversation: Conversation, message: Message
+) -> None:
+    """Increment version and record the event. Call it after changing any field but status."""
+    message.version += 1
+    record_event(session, MessageUpdatedEvent(data=message), org_id=message.org_id)
+    _refresh_preview(session, conversation, message)
+
+
 def enqueue_delivery(
     session: AsyncSession, conversation: Conversation, *, run_at: datetime | None = None
 ) -> None:
@@ -76,6 +85,8 @@ def enqueue_delivery(
 
 
 def _refresh_preview(session: AsyncSession, conversation: Conversation, message: Message) -> None:
-    if conversation.last_message is not None and conversation.last_message.id == message.id:
-        conversation.last_message = build_preview(message)
+    if conversation.last_message is None or conversation.last_message.id != message.id:
+        return
+    if (preview := build_preview(message)) != conversation.last_message:
+        conversation.last_message = preview
         record_conversation_update(session, conversation)

@@ -5,16 +5,21 @@ from dataclasses import dataclass
 import httpx
 
 from crewline.core.settings import Settings
+from crewline.providers.push.relay import PushRelay
 from crewline.providers.whatsapp.client import WhatsAppClient
 
 
 @dataclass(frozen=True, kw_only=True)
 class Providers:
     whatsapp: WhatsAppClient
+    push_relay: PushRelay | None
 
 
 def create_providers(settings: Settings) -> Providers:
     http_client = httpx.AsyncClient()
     return Providers(
         whatsapp=WhatsAppClient(http_client, api_url=settings.whatsapp_api_url),
+        push_relay=(
+            PushRelay(http_client, url=settings.push_relay_url) if settings.push_relay_url else None
+        ),
     )

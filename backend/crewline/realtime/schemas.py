@@ -7,13 +7,20 @@ from pydantic import Field
 
 from crewline.conversations.schemas import ConversationUpdatedEvent
 from crewline.core.schemas import RequestModel, ResponseModel
-from crewline.messages.schemas import MessageNewEvent, MessageStatusEvent
+from crewline.messages.schemas import (
+    MentionNewEvent,
+    MessageNewEvent,
+    MessageStatusEvent,
+    MessageUpdatedEvent,
+)
 from crewline.numbers.schemas import NumberUpdatedEvent
 
 EVENT_TYPES = (
     ConversationUpdatedEvent,
+    MentionNewEvent,
     MessageNewEvent,
     MessageStatusEvent,
+    MessageUpdatedEvent,
     NumberUpdatedEvent,
 )
 

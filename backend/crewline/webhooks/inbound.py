@@ -6,21 +6,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.contacts.identity import ContactIdentity
 from crewline.contacts.phone_numbers import convert_wa_id_to_e164
-from crewline.conversations.message_types import (
-    AuthorType,
-    MessageDirection,
-    MessageKind,
-    MessageStatus,
-)
+from crewline.conversations.message_types import AuthorType, MessageDirection, MessageStatus
 from crewline.conversations.service import add_unread_activity, resolve_conversation
 from crewline.core.clock import get_current_time
+from crewline.core.jobs import enqueue_job
 from crewline.core.rows import fetch_rows
+from crewline.messages.jobs import ProcessInboundMessageJob
 from crewline.messages.models import Message
-from crewline.messages.service import insert_message, set_last_message
+from crewline.messages.service import build_preview, insert_message, set_last_message
 from crewline.numbers.models import BusinessNumber
 from crewline.providers.whatsapp.inbound import InboundMessage, SenderProfile
+from crewline.webhooks.content import set_inbound_content
+from crewline.webhooks.references import find_referenced_message, set_reaction
 
-TEXT_TYPES = {"text", "button", "interactive", "edit", "system"}
 MAX_PROFILE_NAME_LENGTH = 200
 
 DUPLICATE_QUERY = select(Message.id).where(
@@ -45,16 +43,24 @@ async def store_inbound_message(
 
     now = get_current_time()
     sent_at = min(inbound.timestamp or now, now)
-    is_text = inbound.type in TEXT_TYPES and inbound.text
+    referenced = await find_referenced_message(session, conversation, inbound)
+    if inbound.reaction and referenced:
+        emoji = inbound.reaction.emoji
+        set_reaction(session, conversation, referenced, emoji=emoji, reacted_at=sent_at)
+        return
+    # A reaction to an unknown message is stored as text, and its removal is ignored.
+    if inbound.reaction and inbound.reaction.emoji is None:
+        return
+
     message = Message(
         direction=MessageDirection.IN,
-        kind=MessageKind.TEXT if is_text else MessageKind.UNSUPPORTED,
-        body=inbound.text or "",
         author_type=AuthorType.CUSTOMER,
         status=MessageStatus.DELIVERED,
         provider_message_id=inbound.id,
         provider_sent_at=sent_at,
+        quoted_message=build_preview(referenced) if referenced else None,
     )
+    set_inbound_content(message, inbound)
     await insert_message(session, conversation, message)
     # WhatsApp itself writes the notice of a new phone number, so that opens no service window.
     if inbound.identity_change is None:
@@ -63,6 +69,7 @@ async def store_inbound_message(
         )
     add_unread_activity(conversation)
     set_last_message(session, conversation, message)
+    enqueue_job(session, ProcessInboundMessageJob(org_id=number.org_id, message_id=message.id))
 
 
 def _build_identity(inbound: InboundMessage, sender: SenderProfile) -> ContactIdentity:

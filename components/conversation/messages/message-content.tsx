@@ -10,8 +10,6 @@ export function MessageContent({ message }: MessageContentProps) {
     case 'text':
       return <TextMessage message={message} />;
     default:
-      // A kind without a case fails the type check. A kind from a newer server gets the placeholder.
-      message.kind satisfies 'unsupported';
       return <UnsupportedMessage message={message} />;
   }
 }

@@ -4,7 +4,19 @@ from collections.abc import Sequence
 
 from pydantic import AliasChoices, AliasPath, BaseModel, Field
 
-from crewline.providers.whatsapp.lenient import Identifier, Lenient, StorableText, Timestamp
+from crewline.providers.whatsapp.inbound_content import (
+    InboundContactCard,
+    InboundLocation,
+    InboundMedia,
+    InboundReaction,
+)
+from crewline.providers.whatsapp.lenient import (
+    Identifier,
+    Lenient,
+    LenientList,
+    StorableText,
+    Timestamp,
+)
 
 
 class SenderProfile(BaseModel):
@@ -46,7 +58,17 @@ class InboundMessage(BaseModel):
             AliasPath("order", "text"),
             AliasPath("edit", "message", "text", "body"),
             AliasPath("system", "body"),
+            AliasPath("reaction", "emoji"),
         ),
+    )
+    media: Lenient[InboundMedia] = Field(
+        None, validation_alias=AliasChoices("image", "video", "audio", "document", "sticker")
+    )
+    location: Lenient[InboundLocation] = None
+    contact_cards: LenientList[InboundContactCard] = Field([], validation_alias="contacts")
+    reaction: Lenient[InboundReaction] = None
+    quoted_message_id: Lenient[Identifier] = Field(
+        None, validation_alias=AliasPath("context", "id")
     )
 
     def find_sender(self, profiles: Sequence[SenderProfile]) -> SenderProfile:

@@ -5,7 +5,7 @@ from typing import Any
 
 from pydantic import AliasPath, BaseModel, Field
 
-from crewline.providers.whatsapp.client import WhatsAppClient
+from crewline.providers.whatsapp.client import SuccessResult, WhatsAppClient
 
 # The "type" key of a send request, together with the object that it names.
 MessageContent = dict[str, Any]
@@ -57,4 +57,17 @@ async def send_message(
             **address,
             **content,
         },
+    )
+
+
+async def mark_message_read(
+    client: WhatsAppClient, credentials: NumberCredentials, message_id: str
+) -> None:
+    """Show the customer that message_id and all earlier messages have been read."""
+    await client.send_request(
+        "POST",
+        f"{credentials.phone_number_id}/messages",
+        access_token=credentials.access_token,
+        result_type=SuccessResult,
+        json={"messaging_product": "whatsapp", "status": "read", "message_id": message_id},
     )

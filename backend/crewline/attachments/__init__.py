@@ -1,0 +1,1 @@
+"""Files on the server's disk, for every feature that stores one."""

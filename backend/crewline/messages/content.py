@@ -1,0 +1,32 @@
+"""The data of the message kinds that have more than text."""
+
+from enum import StrEnum, auto
+from uuid import UUID
+
+from crewline.core.schemas import ResponseModel
+
+
+class ActivityType(StrEnum):
+    ASSIGNED = auto()
+    UNASSIGNED = auto()
+    CLOSED = auto()
+    REOPENED = auto()
+
+
+class Activity(ResponseModel):
+    type: ActivityType
+    # None if the server made the change.
+    actor_id: UUID | None
+    assignee_id: UUID | None
+
+
+class SharedLocation(ResponseModel):
+    latitude: float
+    longitude: float
+    name: str | None
+    address: str | None
+
+
+class ContactCard(ResponseModel):
+    name: str | None
+    phone_numbers: list[str]

@@ -1,0 +1,1 @@
+"""Device tokens, and push notifications about conversations."""

@@ -1,0 +1,1 @@
+"""The operator's push relay, which speaks the gorush protocol."""
