@@ -1,5 +1,7 @@
 from enum import StrEnum, auto
+from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewline.core.models import Base, CreatedAt, OrgId, PrimaryKey
@@ -36,6 +38,9 @@ class BusinessNumber(Base):
     language: Mapped[str]
     timezone: Mapped[str]
     ai_mode: Mapped[AiMode] = mapped_column(default=AiMode.NEVER)
+    company_details_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("company_details.id", ondelete="SET NULL")
+    )
     status: Mapped[NumberStatus]
     error_code: Mapped[NumberErrorCode | None]
     wa_business_account_id: Mapped[str]

@@ -15,6 +15,7 @@ class NumberResponse(ResponseModel):
     language: str
     timezone: str
     ai_mode: AiMode
+    company_details_id: UUID | None
     status: NumberStatus
     error_code: NumberErrorCode | None
     wa_business_account_id: str

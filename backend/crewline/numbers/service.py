@@ -1,8 +1,10 @@
 from collections.abc import Sequence
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
 
 from crewline.core.events import record_event
 from crewline.core.secrets import decrypt_secret
@@ -10,6 +12,8 @@ from crewline.core.settings import Settings
 from crewline.numbers.models import BusinessNumber
 from crewline.numbers.schemas import NumberUpdatedEvent
 from crewline.providers.whatsapp.messages import NumberCredentials
+
+ValueT = TypeVar("ValueT")
 
 NUMBER_BY_PROVIDER_ID_QUERY = select(BusinessNumber).where(
     BusinessNumber.wa_phone_number_id == bindparam("wa_phone_number_id")
@@ -35,3 +39,22 @@ def decrypt_credentials(settings: Settings, number: BusinessNumber) -> NumberCre
 
 def record_number_update(session: AsyncSession, number: BusinessNumber) -> None:
     record_event(session, NumberUpdatedEvent(data=number), org_id=number.org_id)
+
+
+async def replace_number_setting(
+    session: AsyncSession,
+    column: QueryableAttribute[ValueT],
+    *,
+    org_id: UUID,
+    old_value: ValueT,
+    new_value: ValueT,
+) -> None:
+    """Set column to new_value on every number of org_id that has old_value."""
+    numbers = await session.scalars(
+        update(BusinessNumber)
+        .where(BusinessNumber.org_id == org_id, column == old_value)
+        .values({column: new_value})
+        .returning(BusinessNumber)
+    )
+    for number in numbers:
+        record_number_update(session, number)

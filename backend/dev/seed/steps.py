@@ -11,8 +11,10 @@ from crewline.domains import load_metadata
 from crewline.runtime.context import ServerContext
 from crewline.users.models import User
 from dev.providers import create_dev_providers
+from dev.seed.companies import seed_companies
 from dev.seed.context import SeedContext
 from dev.seed.conversations import seed_conversations
+from dev.seed.hours import seed_hours
 from dev.seed.labels import seed_labels
 from dev.seed.numbers import seed_numbers
 from dev.seed.organisations import seed_organisations
@@ -23,6 +25,8 @@ from dev.simulator.persistence import save_state
 SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_organisations,
     seed_numbers,
+    seed_hours,
+    seed_companies,
     seed_labels,
     seed_conversations,
 ]

@@ -1,0 +1,1 @@
+"""The company details that head a quote."""

@@ -1,0 +1,1 @@
+"""Features that an admin switches on or off for the organisation."""

@@ -1,0 +1,1 @@
+"""Opening hours, holiday closures and the on-call rota."""
