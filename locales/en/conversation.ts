@@ -33,6 +33,8 @@ export const conversation = {
       'Not delivered: your business number has a problem. Ask an admin to check it.',
     rate_limited: 'Not delivered: WhatsApp is limiting messages right now. Try again later.',
     provider_unavailable: 'Not delivered: WhatsApp was unavailable.',
+    template_unavailable: 'Not delivered: the template was paused, changed or deleted.',
+    sending_limit_reached: 'Not delivered: WhatsApp has limited how much this number may send.',
     provider_rejected: 'Not delivered: WhatsApp refused this message.',
   } satisfies Record<DeliveryErrorCode, string>,
   discard: {

@@ -25,4 +25,19 @@ export const errors = {
 
   invalid_phone_number: 'That isn’t a valid phone number. For another country, start with +.',
   label_name_taken: 'There is already a label with this name.',
+
+  whatsapp_unavailable: 'WhatsApp didn’t answer. Try again in a moment.',
+  template_access_denied: 'WhatsApp refused access to this account. Link the number again.',
+  template_name_taken:
+    'This name is already used in this language. A deleted name is blocked for 30 days.',
+  template_refused: 'WhatsApp refused this. Sync the templates, check the wording and try again.',
+  template_not_approved: 'This template isn’t approved for this number.',
+  template_values_invalid: 'This template needs other values. Choose it again.',
+  template_too_long: 'With these values the message is too long for WhatsApp.',
+  invalid_schedule_time: 'Choose a time in the future, within a year.',
+
+  quote_already_sent: 'This quote has been sent. Duplicate it to make changes.',
+  quote_price_missing: 'Enter a price for every line first.',
+  quote_changed: 'The quote changed in the meantime. Check the preview and send it again.',
+  company_details_missing: 'A quote can’t be sent without company details.',
 } satisfies Record<ApiErrorCode, string>;

@@ -34,6 +34,8 @@ export const conversation: typeof english = {
     rate_limited:
       'Niet afgeleverd: WhatsApp beperkt nu het aantal berichten. Probeer het later opnieuw.',
     provider_unavailable: 'Niet afgeleverd: WhatsApp was niet beschikbaar.',
+    template_unavailable: 'Niet afgeleverd: het sjabloon is gepauzeerd, gewijzigd of verwijderd.',
+    sending_limit_reached: 'Niet afgeleverd: WhatsApp beperkt hoeveel dit nummer mag versturen.',
     provider_rejected: 'Niet afgeleverd: WhatsApp heeft dit bericht geweigerd.',
   },
   discard: {

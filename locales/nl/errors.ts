@@ -25,4 +25,20 @@ export const errors: typeof english = {
 
   invalid_phone_number: 'Dit is geen geldig telefoonnummer. Begin voor een ander land met +.',
   label_name_taken: 'Er is al een label met deze naam.',
+
+  whatsapp_unavailable: 'WhatsApp reageert niet. Probeer het zo opnieuw.',
+  template_access_denied: 'WhatsApp weigert de toegang tot dit account. Koppel het nummer opnieuw.',
+  template_name_taken:
+    'Deze naam bestaat al in deze taal. Een verwijderde naam is 30 dagen geblokkeerd.',
+  template_refused:
+    'WhatsApp heeft dit geweigerd. Synchroniseer de sjablonen, controleer de tekst en probeer het opnieuw.',
+  template_not_approved: 'Dit sjabloon is niet goedgekeurd voor dit nummer.',
+  template_values_invalid: 'Dit sjabloon heeft andere waarden nodig. Kies het opnieuw.',
+  template_too_long: 'Met deze waarden is het bericht te lang voor WhatsApp.',
+  invalid_schedule_time: 'Kies een tijdstip in de toekomst, binnen een jaar.',
+
+  quote_already_sent: 'Deze offerte is verstuurd. Dupliceer de offerte om iets te wijzigen.',
+  quote_price_missing: 'Vul eerst bij elke regel een prijs in.',
+  quote_changed: 'De offerte is intussen gewijzigd. Controleer het voorbeeld en verstuur opnieuw.',
+  company_details_missing: 'Zonder bedrijfsgegevens kun je geen offerte versturen.',
 };

@@ -10,8 +10,14 @@ from crewline.conversations.service_window import require_open_service_window
 from crewline.core.errors import ConflictError, ErrorCode
 from crewline.messages.models import Message
 from crewline.messages.replies import queue_user_reply
-from crewline.messages.schemas import MediaMessageRequest, MessageRequest, NoteRequest
+from crewline.messages.schemas import (
+    MediaMessageRequest,
+    MessageRequest,
+    NoteRequest,
+    TemplateMessageRequest,
+)
 from crewline.messages.service import enqueue_delivery, lock_message, set_message_status
+from crewline.templates.sending import build_template_message
 
 
 async def create_message(
@@ -32,13 +38,24 @@ async def create_message(
     if isinstance(request, NoteRequest):
         return await create_note(session, conversation, author_id=author_id, request=request)
 
-    require_open_service_window(conversation)
-    if isinstance(request, MediaMessageRequest):
-        message = await build_media_message(session, conversation, request)
-    else:
-        message = Message(**request.model_dump())
+    message = await _build_reply(session, conversation, request)
     await queue_user_reply(session, conversation, message, author_id=author_id)
     return message
+
+
+async def _build_reply(
+    session: AsyncSession, conversation: Conversation, request: MessageRequest
+) -> Message:
+    if isinstance(request, TemplateMessageRequest):
+        message = await build_template_message(
+            session, conversation, request, attachment_id=request.attachment_id
+        )
+        message.id = request.id
+        return message
+    require_open_service_window(conversation)
+    if isinstance(request, MediaMessageRequest):
+        return await build_media_message(session, conversation, request)
+    return Message(**request.model_dump())
 
 
 async def retry_message(session: AsyncSession, *, org_id: UUID, message_id: UUID) -> Message:
@@ -47,7 +64,8 @@ async def retry_message(session: AsyncSession, *, org_id: UUID, message_id: UUID
     if message.status != MessageStatus.FAILED:
         detail = f"message_id={message_id} has status={message.status}, expected failed"
         raise ConflictError(ErrorCode.MESSAGE_NOT_FAILED, detail)
-    require_open_service_window(conversation)
+    if message.template is None:
+        require_open_service_window(conversation)
 
     message.retry_count += 1
     message.provider_message_id = None

@@ -15,6 +15,8 @@ class MessageDirection(StrEnum):
 class MessageKind(StrEnum):
     TEXT = auto()
     MEDIA = auto()
+    TEMPLATE = auto()
+    QUOTE = auto()
     LOCATION = auto()
     CONTACTS = auto()
     NOTE = auto()

@@ -33,6 +33,22 @@ class ErrorCode(StrEnum):
     INVALID_PHONE_NUMBER = auto()
     LABEL_NAME_TAKEN = auto()
 
+    # Templates and broadcasts
+    WHATSAPP_UNAVAILABLE = auto()
+    TEMPLATE_ACCESS_DENIED = auto()
+    TEMPLATE_NAME_TAKEN = auto()
+    TEMPLATE_REFUSED = auto()
+    TEMPLATE_NOT_APPROVED = auto()
+    TEMPLATE_VALUES_INVALID = auto()
+    TEMPLATE_TOO_LONG = auto()
+    INVALID_SCHEDULE_TIME = auto()
+
+    # Quotes
+    QUOTE_ALREADY_SENT = auto()
+    QUOTE_PRICE_MISSING = auto()
+    QUOTE_CHANGED = auto()
+    COMPANY_DETAILS_MISSING = auto()
+
 
 class DomainError(Exception):
     status: ClassVar[HTTPStatus]

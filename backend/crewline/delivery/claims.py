@@ -9,10 +9,12 @@ from crewline.conversations.service_window import is_service_window_open
 from crewline.core.clock import get_current_time
 from crewline.core.jobs import enqueue_job
 from crewline.delivery.media_upload import is_upload_required
+from crewline.delivery.template_checks import find_message_template, find_template_error
 from crewline.delivery.transitions import fail_message, find_oldest_queued_message
 from crewline.messages.jobs import UploadMediaJob
 from crewline.messages.models import DeliveryErrorCode, Message
 from crewline.numbers.models import BusinessNumber
+from crewline.templates.models import Template
 
 
 @dataclass(frozen=True)
@@ -22,6 +24,7 @@ class DeliveryClaim:
     conversation: Conversation
     message: Message
     number: BusinessNumber
+    template: Template | None
 
 
 async def claim_next_message(
@@ -34,8 +37,9 @@ async def claim_next_message(
         return None
     if message.backoff_until is not None and message.backoff_until > now:
         return None
-    if not is_service_window_open(conversation):
-        await fail_message(session, conversation, message, DeliveryErrorCode.SERVICE_WINDOW_CLOSED)
+    template = await find_message_template(session, message)
+    if error_code := _find_send_error(conversation, message, template):
+        await fail_message(session, conversation, message, error_code)
         return None
     if is_upload_required(message):
         # The upload job ends this backoff, which prevents a second upload in the meantime.
@@ -44,4 +48,15 @@ async def claim_next_message(
         return None
     number = await session.get_one(BusinessNumber, conversation.number_id)
     message.send_started_at = now
-    return DeliveryClaim(conversation, message, number)
+    return DeliveryClaim(conversation, message, number, template)
+
+
+def _find_send_error(
+    conversation: Conversation, message: Message, template: Template | None
+) -> DeliveryErrorCode | None:
+    if message.template is not None:
+        is_broadcast = message.broadcast_id is not None
+        return find_template_error(
+            template, message.template, conversation.contact, is_broadcast=is_broadcast
+        )
+    return None if is_service_window_open(conversation) else DeliveryErrorCode.SERVICE_WINDOW_CLOSED

@@ -31,7 +31,7 @@ async def upload_message_media(context: ServerContext, job: UploadMediaJob) -> N
         number = await session.get_one(BusinessNumber, conversation.number_id)
     if message.attachment is None or not is_upload_required(message):
         return
-    outcome = await _request_upload(context, number, message.attachment)
+    outcome = await request_upload(context, number, message.attachment)
     async with context.begin_transaction() as session:
         conversation, message = await lock_message(
             session, org_id=job.org_id, message_id=job.message_id
@@ -40,7 +40,7 @@ async def upload_message_media(context: ServerContext, job: UploadMediaJob) -> N
             await _store_outcome(session, conversation, message, outcome)
 
 
-async def _request_upload(
+async def request_upload(
     context: ServerContext, number: BusinessNumber, attachment: AttachmentResponse
 ) -> str | Exception:
     try:

@@ -3,6 +3,8 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.conversations.models import Conversation
+from crewline.conversations.opt_out import set_opt_out
+from crewline.delivery.template_checks import TEMPLATE_STATUSES_BY_PROVIDER_CODE, suspend_template
 from crewline.delivery.transitions import fail_message
 from crewline.messages.models import DeliveryErrorCode, Message
 from crewline.numbers.health import NUMBER_ERRORS_BY_PROVIDER_CODE, set_number_error
@@ -16,7 +18,9 @@ DELIVERY_ERRORS_BY_PROVIDER_CODE = {
     **TEMPORARY_ERRORS_BY_PROVIDER_CODE,
     **dict.fromkeys(NUMBER_ERRORS_BY_PROVIDER_CODE, DeliveryErrorCode.NUMBER_UNAVAILABLE),
     **dict.fromkeys([130497, 131021, 131026, 131030], DeliveryErrorCode.RECIPIENT_UNREACHABLE),
-    **dict.fromkeys([131048, 131049, 131064], DeliveryErrorCode.RATE_LIMITED),
+    **dict.fromkeys([131048, 131064], DeliveryErrorCode.SENDING_LIMIT_REACHED),
+    **dict.fromkeys(TEMPLATE_STATUSES_BY_PROVIDER_CODE, DeliveryErrorCode.TEMPLATE_UNAVAILABLE),
+    131049: DeliveryErrorCode.RATE_LIMITED,
     131047: DeliveryErrorCode.SERVICE_WINDOW_CLOSED,
     131050: DeliveryErrorCode.RECIPIENT_OPTED_OUT,
 }
@@ -29,6 +33,10 @@ async def apply_refusal(
     if provider_code in DELIVERY_ERRORS_BY_PROVIDER_CODE:
         error_code = DELIVERY_ERRORS_BY_PROVIDER_CODE[provider_code]
     await fail_message(session, conversation, message, error_code)
+    if error_code == DeliveryErrorCode.RECIPIENT_OPTED_OUT:
+        await set_opt_out(session, conversation.contact, is_opted_out=True)
+    if provider_code in TEMPLATE_STATUSES_BY_PROVIDER_CODE:
+        await suspend_template(session, message, TEMPLATE_STATUSES_BY_PROVIDER_CODE[provider_code])
     if provider_code in NUMBER_ERRORS_BY_PROVIDER_CODE:
         number = await session.get_one(BusinessNumber, conversation.number_id)
         set_number_error(session, number, NUMBER_ERRORS_BY_PROVIDER_CODE[provider_code])

@@ -58,7 +58,7 @@ async def _request_send(context: ServerContext, claim: DeliveryClaim) -> SendRes
         context.providers.whatsapp,
         decrypt_credentials(context.settings, claim.number),
         recipient=Recipient(contact.phone_e164, contact.wa_user_id),
-        content=build_message_content(claim.message),
+        content=build_message_content(claim.message, claim.template),
         callback_data=format_attempt_id(AttemptId(claim.message.id, claim.message.retry_count)),
     )
 

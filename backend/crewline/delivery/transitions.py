@@ -23,7 +23,8 @@ BACKOFF_DELAYS = [timedelta(seconds=seconds) for seconds in (1, 4, 16, 64, 256)]
 OLDEST_QUEUED_QUERY = (
     select(Message)
     .where(Message.conversation_id == bindparam("conversation_id"), IS_QUEUED)
-    .order_by(Message.created_at)
+    # A broadcast's message comes last, so that no reply waits for its outcome or its backoff.
+    .order_by(Message.broadcast_id.is_not(None), Message.created_at)
     .limit(1)
 )
 

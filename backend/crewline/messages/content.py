@@ -1,5 +1,6 @@
 """The data of the message kinds that have more than text."""
 
+from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -30,3 +31,17 @@ class SharedLocation(ResponseModel):
 class ContactCard(ResponseModel):
     name: str | None
     phone_numbers: list[str]
+
+
+class TemplateUsage(ResponseModel):
+    template_id: UUID
+    name: str
+    variables: dict[str, str]
+    button_labels: list[str]
+
+
+class QuoteSummary(ResponseModel):
+    id: UUID
+    number: str
+    total: Decimal
+    currency: str

@@ -50,3 +50,14 @@ class DownloadMediaJob(JobPayload):
 
     org_id: UUID
     message_id: UUID
+
+
+class UpdateBroadcastResultJob(JobPayload):
+    """Copy the status of a broadcast's message to its recipient."""
+
+    job_name = "update_broadcast_result"
+    queue = JobQueue.BROADCASTS
+
+    org_id: UUID
+    broadcast_id: UUID
+    conversation_id: UUID

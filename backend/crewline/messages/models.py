@@ -16,7 +16,13 @@ from crewline.conversations.message_types import (
 )
 from crewline.conversations.models import ConversationId
 from crewline.core.models import Base, PrimaryKey, PydanticJson
-from crewline.messages.content import Activity, ContactCard, SharedLocation
+from crewline.messages.content import (
+    Activity,
+    ContactCard,
+    QuoteSummary,
+    SharedLocation,
+    TemplateUsage,
+)
 
 IS_QUEUED = text("status = 'queued'")
 
@@ -31,6 +37,8 @@ class DeliveryErrorCode(StrEnum):
     RATE_LIMITED = auto()
     PROVIDER_UNAVAILABLE = auto()
     PROVIDER_REJECTED = auto()
+    TEMPLATE_UNAVAILABLE = auto()
+    SENDING_LIMIT_REACHED = auto()
 
 
 class Message(Base):
@@ -71,6 +79,9 @@ class Message(Base):
     location: Mapped[SharedLocation | None] = mapped_column(PydanticJson(SharedLocation))
     contact_cards: Mapped[list[ContactCard] | None] = mapped_column(PydanticJson(list[ContactCard]))
     activity: Mapped[Activity | None] = mapped_column(PydanticJson(Activity))
+    template: Mapped[TemplateUsage | None] = mapped_column(PydanticJson(TemplateUsage))
+    quote: Mapped[QuoteSummary | None] = mapped_column(PydanticJson(QuoteSummary))
+    broadcast_id: Mapped[UUID | None]
     quoted_message: Mapped[MessagePreview | None] = mapped_column(PydanticJson(MessagePreview))
     mentioned_user_ids: Mapped[list[UUID] | None]
     # The customer's emoji on this message.

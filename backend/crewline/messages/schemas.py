@@ -14,7 +14,13 @@ from crewline.conversations.message_types import (
 )
 from crewline.core.events import Event
 from crewline.core.schemas import LanguageCode, RequestModel, ResponseModel
-from crewline.messages.content import Activity, ContactCard, SharedLocation
+from crewline.messages.content import (
+    Activity,
+    ContactCard,
+    QuoteSummary,
+    SharedLocation,
+    TemplateUsage,
+)
 from crewline.messages.models import DeliveryErrorCode
 
 MAX_TEXT_LENGTH = 4096
@@ -64,8 +70,20 @@ class NoteRequest(RequestModel):
         return self
 
 
+class TemplateSelection(RequestModel):
+    template_id: UUID
+    variables: dict[str, str] = Field({}, description="A value per key in Template.variables.")
+
+
+class TemplateMessageRequest(TemplateSelection):
+    id: ClientMessageId
+    kind: Literal[MessageKind.TEMPLATE]
+    attachment_id: UUID | None = Field(None, description="The file of a media header.")
+
+
 MessageRequest = Annotated[
-    TextMessageRequest | MediaMessageRequest | NoteRequest, Field(discriminator="kind")
+    TextMessageRequest | MediaMessageRequest | TemplateMessageRequest | NoteRequest,
+    Field(discriminator="kind"),
 ]
 
 
@@ -89,6 +107,9 @@ class MessageResponse(ResponseModel):
     location: SharedLocation | None
     contact_cards: list[ContactCard] | None
     activity: Activity | None
+    template: TemplateUsage | None
+    quote: QuoteSummary | None
+    broadcast_id: UUID | None
     quoted_message: MessagePreview | None
     mentioned_user_ids: list[UUID] | None
     reaction: str | None

@@ -11,7 +11,7 @@ from crewline.conversations.service import lock_conversation, record_conversatio
 from crewline.core.database import get_org_entity
 from crewline.core.events import record_event
 from crewline.core.jobs import enqueue_job
-from crewline.messages.jobs import DeliverNextMessageJob
+from crewline.messages.jobs import DeliverNextMessageJob, UpdateBroadcastResultJob
 from crewline.messages.models import DeliveryErrorCode, Message
 from crewline.messages.schemas import MessageNewEvent, MessageStatusEvent, MessageUpdatedEvent
 
@@ -61,6 +61,11 @@ def set_message_status(
     status: MessageStatus,
     error_code: DeliveryErrorCode | None = None,
 ) -> None:
+    # A broadcast reads the first outcome itself, but not a later failure or recovery.
+    is_late_outcome = MessageStatus.FAILED in (message.status, status) or message.retry_count > 0
+    if message.broadcast_id is not None and is_late_outcome:
+        job = UpdateBroadcastResultJob.model_validate(message, from_attributes=True)
+        enqueue_job(session, job)
     message.status = status
     message.error_code = error_code
     message.version += 1

@@ -41,6 +41,9 @@ class BusinessNumber(Base):
     company_details_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("company_details.id", ondelete="SET NULL")
     )
+    out_of_hours_template_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("templates.id", ondelete="SET NULL")
+    )
     status: Mapped[NumberStatus]
     error_code: Mapped[NumberErrorCode | None]
     wa_business_account_id: Mapped[str]

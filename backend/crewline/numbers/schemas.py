@@ -16,6 +16,7 @@ class NumberResponse(ResponseModel):
     timezone: str
     ai_mode: AiMode
     company_details_id: UUID | None
+    out_of_hours_template_id: UUID | None
     status: NumberStatus
     error_code: NumberErrorCode | None
     wa_business_account_id: str

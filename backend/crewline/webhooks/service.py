@@ -10,13 +10,28 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewline.core.database_errors import is_database_unavailable
 from crewline.core.logging import describe_error
 from crewline.delivery.statuses import apply_status_update
+from crewline.numbers.models import BusinessNumber
 from crewline.numbers.service import find_number_by_provider_id
 from crewline.providers.whatsapp.inbound import InboundMessage
-from crewline.providers.whatsapp.webhook import Change, Entry, MessagesValue, StatusUpdate
+from crewline.providers.whatsapp.webhook import (
+    Change,
+    Entry,
+    MessagesValue,
+    PreferencesValue,
+    StatusUpdate,
+)
 from crewline.runtime.context import ServerContext
+from crewline.templates.accounts import enqueue_template_syncs
 from crewline.webhooks.inbound import store_inbound_message
+from crewline.webhooks.opt_out import store_marketing_preference
 
 ItemWriter = Callable[[AsyncSession], Awaitable[None]]
+
+TEMPLATE_FIELDS = {
+    "message_template_status_update",
+    "message_template_components_update",
+    "template_category_update",
+}
 
 logger = structlog.get_logger()
 
@@ -25,7 +40,7 @@ async def store_entries(context: ServerContext, entries: Sequence[Entry]) -> Non
     for entry in entries:
         for change in entry.changes:
             try:
-                writers = list(_create_item_writers(change))
+                writers = list(_create_item_writers(entry, change))
             except ValidationError:
                 logger.warning("webhook_change_invalid", field=change.field)
                 continue
@@ -44,11 +59,19 @@ async def _store_item(context: ServerContext, write_item: ItemWriter) -> None:
         logger.error("webhook_item_failed", **describe_error(error))
 
 
-def _create_item_writers(change: Change) -> Iterator[ItemWriter]:
+def _create_item_writers(entry: Entry, change: Change) -> Iterator[ItemWriter]:
     if change.field == "messages":
         value = MessagesValue.model_validate(change.value)
         yield from (partial(_write_message, value, message) for message in value.messages)
         yield from (partial(_write_status, value, update) for update in value.statuses)
+    elif change.field == "user_preferences":
+        preferences = PreferencesValue.model_validate(change.value)
+        for preference in preferences.user_preferences:
+            yield partial(store_marketing_preference, preferences.phone_number_id, preference)
+    elif change.field in TEMPLATE_FIELDS:
+        # These webhooks are unordered and not every event is a status, so the templates are read.
+        is_in_account = BusinessNumber.wa_business_account_id == entry.account_id
+        yield lambda session: enqueue_template_syncs(session, is_in_account)
 
 
 async def _write_message(

@@ -6,6 +6,7 @@ from crewline.notifications.service import get_subscriber_ids, notify_users
 from crewline.runtime.context import ServerContext
 from crewline.runtime.task_router import TaskRouter
 from crewline.webhooks.media_download import download_message_media
+from crewline.webhooks.opt_out import apply_opt_out_keyword
 
 tasks = TaskRouter()
 tasks.handle_job(DownloadMediaJob)(download_message_media)
@@ -18,6 +19,7 @@ async def process_inbound_message(context: ServerContext, job: ProcessInboundMes
         conversation, message = await lock_message(
             session, org_id=job.org_id, message_id=job.message_id
         )
+        await apply_opt_out_keyword(session, conversation, message)
         subscriber_ids = get_subscriber_ids(conversation)
         notify_users(session, conversation, describe_message(message), user_ids=subscriber_ids)
         if message.attachment is not None:

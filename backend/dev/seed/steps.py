@@ -18,7 +18,9 @@ from dev.seed.hours import seed_hours
 from dev.seed.labels import seed_labels
 from dev.seed.numbers import seed_numbers
 from dev.seed.organisations import seed_organisations
+from dev.seed.sends import seed_quotes, seed_scheduled_sends
 from dev.seed.simulator_state import populate_simulator
+from dev.seed.templates import seed_templates
 from dev.simulator.persistence import save_state
 
 # A step can use the flushed records of the steps before it.
@@ -29,6 +31,9 @@ SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_companies,
     seed_labels,
     seed_conversations,
+    seed_templates,
+    seed_quotes,
+    seed_scheduled_sends,
 ]
 
 

@@ -9,7 +9,7 @@ from fastapi.responses import JSONResponse
 from fastapi.staticfiles import StaticFiles
 from starlette.types import Lifespan
 
-from dev.simulator import control, graph
+from dev.simulator import control, graph, printer
 from dev.simulator.errors import GraphError
 from dev.simulator.models import SimulatorState
 from dev.simulator.simulator import Simulator
@@ -35,6 +35,7 @@ def create_simulator(
     app.state.simulator = Simulator(webhooks, state)
     app.include_router(graph.router)
     app.include_router(control.router)
+    app.mount("/printer", printer.app)
     app.mount("/", StaticFiles(directory=PAGE_DIRECTORY, html=True))
 
     @app.exception_handler(GraphError)

@@ -45,6 +45,7 @@ class WhatsAppClient:
         *,
         access_token: str,
         result_type: type[ResultT],
+        headers: dict[str, str] | None = None,
         **request_options: Any,
     ) -> ResultT:
         """Return the parsed response, or raise a WhatsAppError. request_options go to httpx."""
@@ -52,7 +53,7 @@ class WhatsAppClient:
             response = await self.http_client.request(
                 method,
                 f"{self.api_url}/{path}",
-                headers={"Authorization": f"Bearer {access_token}"},
+                headers={"Authorization": f"Bearer {access_token}", **(headers or {})},
                 timeout=REQUEST_TIMEOUT,
                 **request_options,
             )

@@ -2,7 +2,7 @@
 
 import hmac
 import json
-from typing import Any
+from typing import Any, Literal
 
 from pydantic import AliasPath, BaseModel, Field
 
@@ -24,6 +24,20 @@ class MessagesValue(BaseModel):
     contacts: LenientList[SenderProfile] = []
     messages: LenientList[InboundMessage] = []
     statuses: LenientList[StatusUpdate] = []
+
+
+class MarketingPreference(BaseModel):
+    wa_id: Lenient[Identifier] = None
+    user_id: Lenient[Identifier] = None
+    category: Literal["marketing_messages"]
+    value: Literal["stop", "resume", "signup"]
+
+
+class PreferencesValue(BaseModel):
+    """The value of a change whose field is "user_preferences"."""
+
+    phone_number_id: Identifier = Field(validation_alias=AliasPath("metadata", "phone_number_id"))
+    user_preferences: LenientList[MarketingPreference] = []
 
 
 class Change(BaseModel):

@@ -1,0 +1,1 @@
+"""One template sent to many conversations."""

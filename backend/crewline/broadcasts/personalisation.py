@@ -1,0 +1,34 @@
+"""Builds the message that one contact receives."""
+
+from crewline.broadcasts.models import BroadcastVariables
+from crewline.contacts.models import Contact
+from crewline.core.errors import InvalidInputError
+from crewline.messages.models import Message
+from crewline.templates.contact_names import format_contact_name
+from crewline.templates.models import Template
+from crewline.templates.sending import build_filled_message
+
+
+def build_fallback_message(template: Template, variables: BroadcastVariables) -> Message:
+    return _build_message(template, variables, contact_name="")
+
+
+def build_personal_message(
+    template: Template, variables: BroadcastVariables, contact: Contact
+) -> Message:
+    try:
+        contact_name = format_contact_name(contact, fallback="")
+        return _build_message(template, variables, contact_name=contact_name)
+    except InvalidInputError:
+        # The name makes the text longer than Meta allows.
+        return build_fallback_message(template, variables)
+
+
+def _build_message(
+    template: Template, variables: BroadcastVariables, *, contact_name: str
+) -> Message:
+    values = {
+        key: value if isinstance(value, str) else contact_name or value.fallback
+        for key, value in variables.items()
+    }
+    return build_filled_message(template, values)

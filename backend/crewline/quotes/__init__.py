@@ -1,0 +1,1 @@
+"""Quotes: their lines and totals, their document, and sending it as a PDF."""

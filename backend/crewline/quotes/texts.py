@@ -1,0 +1,66 @@
+"""What the customer reads in and beside a quote."""
+
+TEXTS_BY_LANGUAGE = {
+    "en": {
+        "title": "Quote",
+        "customer": "For",
+        "number": "Number",
+        "date": "Date",
+        "valid_until": "Valid until",
+        "description": "Description",
+        "quantity": "Qty",
+        "unit_price": "Price",
+        "vat": "VAT",
+        "amount": "Amount",
+        "subtotal": "Subtotal",
+        "rounding": "Rounding",
+        "total": "Total",
+        "closing": "To accept this quote, reply on WhatsApp or call us.",
+        "vat_number": "VAT number",
+        "bank_account": "Bank account",
+        "caption": "Here is our quote {number}.",
+    },
+    "nl": {
+        "title": "Offerte",
+        "customer": "Voor",
+        "number": "Nummer",
+        "date": "Datum",
+        "valid_until": "Geldig tot",
+        "description": "Omschrijving",
+        "quantity": "Aantal",
+        "unit_price": "Prijs",
+        "vat": "Btw",
+        "amount": "Bedrag",
+        "subtotal": "Subtotaal",
+        "rounding": "Afronding",
+        "total": "Totaal",
+        "closing": "Akkoord met deze offerte? Antwoord via WhatsApp of bel ons.",
+        "vat_number": "Btw-nummer",
+        "bank_account": "Bankrekening",
+        "caption": "Hierbij onze offerte {number}.",
+    },
+    "de": {
+        "title": "Angebot",
+        "customer": "Für",
+        "number": "Nummer",
+        "date": "Datum",
+        "valid_until": "Gültig bis",
+        "description": "Beschreibung",
+        "quantity": "Menge",
+        "unit_price": "Preis",
+        "vat": "MwSt.",
+        "amount": "Betrag",
+        "subtotal": "Zwischensumme",
+        "rounding": "Rundung",
+        "total": "Gesamt",
+        "closing": "Um das Angebot anzunehmen, antworten Sie per WhatsApp oder rufen Sie uns an.",
+        "vat_number": "USt-IdNr.",
+        "bank_account": "Bankverbindung",
+        "caption": "Anbei unser Angebot {number}.",
+    },
+}
+LOCALES_BY_LANGUAGE = {"en": "en_GB", "nl": "nl_NL", "de": "de_DE"}
+
+
+def select_document_language(*preferred_languages: str) -> str:
+    return next((code for code in preferred_languages if code in TEXTS_BY_LANGUAGE), "en")
