@@ -16,6 +16,26 @@ export const errors = {
   too_many_attempts: 'Too many attempts. Wait 15 minutes, then try again.',
   organisation_required: 'Ask your employer for access.',
   admin_required: 'Only admins can change this',
+  mfa_setup_required: 'Set up two-factor authentication first.',
+  mfa_mandatory: 'Admins can’t turn off two-factor authentication.',
+  sign_in_expired: 'That took too long. Sign in again.',
+  invalid_code: 'That code is wrong or has been used. Try the next one.',
+  invalid_passkey: 'That passkey wasn’t accepted. Try again, or use your password.',
+  invalid_link: 'This link has expired or has already been used.',
+  incorrect_password: 'That isn’t your current password.',
+  email_in_use: 'This email address already has an account.',
+  invitation_for_other_account: 'This invitation is for a different email address.',
+  already_a_member: 'This account is already part of a team.',
+  mail_not_configured: 'This server can’t send email. Ask whoever manages it for help.',
+
+  last_admin: 'Your team needs at least one admin. Make someone else an admin first.',
+  feature_disabled: 'An admin has switched this feature off.',
+  number_already_linked: 'This number is linked to another organisation.',
+  whatsapp_token_rejected:
+    'Meta didn’t accept this token. It may be incomplete, expired or missing a permission.',
+  whatsapp_account_not_found:
+    'The token has no access to this account or number. Check the account ID.',
+  whatsapp_unreachable: 'WhatsApp isn’t responding. Try again in a moment.',
 
   service_window_closed: 'The 24-hour window has closed. Only a template can be sent.',
   message_not_failed: 'This message has already been sent again.',

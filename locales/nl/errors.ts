@@ -16,6 +16,27 @@ export const errors: typeof english = {
   too_many_attempts: 'Te veel pogingen. Wacht 15 minuten en probeer het opnieuw.',
   organisation_required: 'Vraag je werkgever om toegang.',
   admin_required: 'Alleen beheerders kunnen dit wijzigen',
+  mfa_setup_required: 'Stel eerst tweestapsverificatie in.',
+  mfa_mandatory: 'Beheerders kunnen tweestapsverificatie niet uitzetten.',
+  sign_in_expired: 'Dat duurde te lang. Log opnieuw in.',
+  invalid_code: 'Deze code klopt niet of is al gebruikt. Probeer de volgende.',
+  invalid_passkey:
+    'Deze passkey is niet geaccepteerd. Probeer het opnieuw of gebruik je wachtwoord.',
+  invalid_link: 'Deze link is verlopen of al gebruikt.',
+  incorrect_password: 'Dit is niet je huidige wachtwoord.',
+  email_in_use: 'Dit e-mailadres heeft al een account.',
+  invitation_for_other_account: 'Deze uitnodiging is voor een ander e-mailadres.',
+  already_a_member: 'Dit account hoort al bij een team.',
+  mail_not_configured: 'Deze server kan geen e-mail versturen. Vraag de serverbeheerder om hulp.',
+
+  last_admin: 'Je team heeft minstens één beheerder nodig. Maak eerst iemand anders beheerder.',
+  feature_disabled: 'Een beheerder heeft deze functie uitgezet.',
+  number_already_linked: 'Dit nummer is aan een andere organisatie gekoppeld.',
+  whatsapp_token_rejected:
+    'Meta accepteert dit token niet. Het is onvolledig, verlopen of mist een machtiging.',
+  whatsapp_account_not_found:
+    'Het token heeft geen toegang tot dit account of nummer. Controleer de account-ID.',
+  whatsapp_unreachable: 'WhatsApp reageert niet. Probeer het zo opnieuw.',
 
   service_window_closed: 'Het 24-uursvenster is gesloten. Je kunt alleen een sjabloon sturen.',
   message_not_failed: 'Dit bericht is al opnieuw verzonden.',

@@ -20,6 +20,25 @@ class ErrorCode(StrEnum):
     TOO_MANY_ATTEMPTS = auto()
     ORGANISATION_REQUIRED = auto()
     ADMIN_REQUIRED = auto()
+    MFA_SETUP_REQUIRED = auto()
+    MFA_MANDATORY = auto()
+    SIGN_IN_EXPIRED = auto()
+    INVALID_CODE = auto()
+    INVALID_PASSKEY = auto()
+    INVALID_LINK = auto()
+    INCORRECT_PASSWORD = auto()
+    EMAIL_IN_USE = auto()
+    INVITATION_FOR_OTHER_ACCOUNT = auto()
+    ALREADY_A_MEMBER = auto()
+    MAIL_NOT_CONFIGURED = auto()
+
+    # Administration
+    LAST_ADMIN = auto()
+    FEATURE_DISABLED = auto()
+    NUMBER_ALREADY_LINKED = auto()
+    WHATSAPP_TOKEN_REJECTED = auto()
+    WHATSAPP_ACCOUNT_NOT_FOUND = auto()
+    WHATSAPP_UNREACHABLE = auto()
 
     # Messages
     SERVICE_WINDOW_CLOSED = auto()

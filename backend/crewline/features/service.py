@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewline.core.errors import ErrorCode, ForbiddenError
 from crewline.core.events import record_event
 from crewline.features.models import FeatureFlag, FeatureKey
 from crewline.features.schemas import FeatureResponse, FeatureUpdatedEvent
@@ -16,6 +17,12 @@ async def list_features(session: AsyncSession, *, org_id: UUID) -> list[FeatureR
 
 async def is_feature_enabled(session: AsyncSession, key: FeatureKey, *, org_id: UUID) -> bool:
     return key not in await _list_disabled_keys(session, org_id)
+
+
+async def require_feature(session: AsyncSession, key: FeatureKey, *, org_id: UUID) -> None:
+    if not await is_feature_enabled(session, key, org_id=org_id):
+        detail = f"feature key={key} is disabled in org_id={org_id}"
+        raise ForbiddenError(ErrorCode.FEATURE_DISABLED, detail)
 
 
 async def set_feature(
