@@ -35,7 +35,6 @@ export const errors = {
     'Meta didn’t accept this token. It may be incomplete, expired or missing a permission.',
   whatsapp_account_not_found:
     'The token has no access to this account or number. Check the account ID.',
-  whatsapp_unreachable: 'WhatsApp isn’t responding. Try again in a moment.',
 
   service_window_closed: 'The 24-hour window has closed. Only a template can be sent.',
   message_not_failed: 'This message has already been sent again.',

@@ -36,7 +36,6 @@ export const errors: typeof english = {
     'Meta accepteert dit token niet. Het is onvolledig, verlopen of mist een machtiging.',
   whatsapp_account_not_found:
     'Het token heeft geen toegang tot dit account of nummer. Controleer de account-ID.',
-  whatsapp_unreachable: 'WhatsApp reageert niet. Probeer het zo opnieuw.',
 
   service_window_closed: 'Het 24-uursvenster is gesloten. Je kunt alleen een sjabloon sturen.',
   message_not_failed: 'Dit bericht is al opnieuw verzonden.',

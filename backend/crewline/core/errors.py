@@ -38,7 +38,6 @@ class ErrorCode(StrEnum):
     NUMBER_ALREADY_LINKED = auto()
     WHATSAPP_TOKEN_REJECTED = auto()
     WHATSAPP_ACCOUNT_NOT_FOUND = auto()
-    WHATSAPP_UNREACHABLE = auto()
 
     # Messages
     SERVICE_WINDOW_CLOSED = auto()
