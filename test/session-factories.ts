@@ -11,6 +11,8 @@ export function buildUser(overrides: Partial<SessionUser> = {}): SessionUser {
     email: 'sanne@maasveld.example',
     role: 'agent',
     language: 'en',
+    avatarId: null,
+    mfaEnabled: overrides.role === 'admin',
     isActive: true,
     ...overrides,
   };

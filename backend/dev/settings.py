@@ -15,6 +15,7 @@ API_PORT = 8000 + PORT_OFFSET
 SIMULATOR_PORT = 8001 + PORT_OFFSET
 SMTP_PORT = 8025 + PORT_OFFSET
 PREVIEW_PORT = 8081 + PORT_OFFSET
+PREVIEW_URL = f"http://localhost:{PREVIEW_PORT}"
 
 
 class DevelopmentSettings(Settings):
@@ -22,6 +23,14 @@ class DevelopmentSettings(Settings):
     def settings_customise_sources(cls, *args: Any, **sources: Any) -> tuple[Any, ...]:
         """Ignore the environment, so that development never reaches a real provider."""
         return (sources["init_settings"],)
+
+    @property
+    def app_url_prefix(self) -> str:
+        return f"{PREVIEW_URL}/"
+
+    @property
+    def passkey_origins(self) -> list[str]:
+        return [*super().passkey_origins, PREVIEW_URL]
 
 
 def create_dev_settings(database_name: str = DATABASE_NAME, **overrides: Any) -> Settings:
@@ -32,6 +41,7 @@ def create_dev_settings(database_name: str = DATABASE_NAME, **overrides: Any) ->
         "secret_key": "development-only-secret-key-0123456789",
         "public_url": f"http://localhost:{API_PORT}",
         "attachment_directory": BACKEND_DIRECTORY / ".data" / database_name,
+        "smtp_url": f"smtp://127.0.0.1:{SMTP_PORT}",
         "whatsapp_app_id": "100000000000001",
         "whatsapp_app_secret": "development-app-secret",
         "whatsapp_verify_token": "development-verify-token",

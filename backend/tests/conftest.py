@@ -7,6 +7,7 @@ pytest_plugins = [
     "tests.fixtures.server",
     "tests.fixtures.organisation",
     "tests.fixtures.sockets",
+    "tests.fixtures.accounts",
     "tests.fixtures.templates",
 ]
 

@@ -5,7 +5,7 @@ import { simulator } from './simulator';
 type UserKey = 'agent' | 'colleague' | 'admin';
 type CreatedIds = { id: string; numberId: string | null; userIds: Record<UserKey, string> };
 
-export type OrganisationOptions = { isNumberLinked?: boolean; userLanguage?: string };
+export type OrganisationOptions = { hasAdminMfa?: boolean; isNumberLinked?: boolean; userLanguage?: string };
 export type TestOrganisation = Awaited<ReturnType<typeof createOrganisation>>;
 
 /** The routes of backend/dev/stack/preview.py, which write to the test database directly. */
@@ -13,6 +13,7 @@ export const fixtureClient = new JsonClient(`${APP_URL}/fixtures`);
 
 /** Create an organisation with three users and its own WhatsApp account and number. */
 export async function createOrganisation({
+  hasAdminMfa = true,
   isNumberLinked = true,
   userLanguage = 'en',
 }: OrganisationOptions = {}) {
@@ -22,7 +23,8 @@ export async function createOrganisation({
 
   function buildUser(key: UserKey, userName: string) {
     const email = `${key}@firm-${whatsappAccount.id}.example`;
-    return { name: userName, email, role: key === 'admin' ? key : 'agent', language: userLanguage };
+    const role = key === 'admin' ? key : 'agent';
+    return { name: userName, email, role, language: userLanguage, mfaEnabled: role === 'admin' && hasAdminMfa };
   }
 
   const agent = buildUser('agent', 'Alex Visser');

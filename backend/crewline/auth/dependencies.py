@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from crewline.auth.identity import Account, Member, authenticate_account, require_membership
@@ -39,10 +39,3 @@ async def get_admin(user: RequestUser) -> Member:
 
 
 RequestAdmin = Annotated[Member, Depends(get_admin)]
-
-
-async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else ""
-
-
-ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -15,13 +15,14 @@ from crewline.users.models import User, UserRole
 
 @dataclass(frozen=True)
 class Account:
-    """A signed-in user, with or without an organisation."""
+    """A signed-in user, who may lack an organisation or the 2FA that their role requires."""
 
     id: UUID
     auth_session_id: UUID
     org_id: UUID | None
     role: UserRole
     language: str
+    mfa_enabled: bool
 
 
 @dataclass(frozen=True)
@@ -32,7 +33,14 @@ class Member(Account):
 
 
 ACCOUNT_QUERY = (
-    select(User.id, AuthSession.id.label("auth_session_id"), User.org_id, User.role, User.language)
+    select(
+        User.id,
+        AuthSession.id.label("auth_session_id"),
+        User.org_id,
+        User.role,
+        User.language,
+        User.mfa_enabled,
+    )
     .join_from(AuthSession, User)
     .where(AuthSession.id == bindparam("auth_session_id"), User.is_active)
 )
@@ -49,7 +57,14 @@ async def authenticate_account(
     return Account(**row._asdict())
 
 
+def require_mfa_setup(account: Account) -> None:
+    if account.org_id and account.role == UserRole.ADMIN and not account.mfa_enabled:
+        detail = f"user_id={account.id} has role=admin and must complete POST /me/totp first"
+        raise ForbiddenError(ErrorCode.MFA_SETUP_REQUIRED, detail)
+
+
 def require_membership(account: Account) -> Member:
+    require_mfa_setup(account)
     if account.org_id is None:
         detail = f"user_id={account.id} belongs to no organisation"
         raise ForbiddenError(ErrorCode.ORGANISATION_REQUIRED, detail)

@@ -3,9 +3,10 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from crewline.auth import service, sessions
-from crewline.auth.dependencies import ClientAddress, RequestAccount
+from crewline.auth.client_device import RequestDevice
+from crewline.auth.dependencies import RequestAccount
 from crewline.auth.models import AuthSession
-from crewline.auth.schemas import LoginRequest, RefreshRequest, SessionResponse
+from crewline.auth.schemas import LoginRequest, RefreshRequest, SessionResponse, SignInResponse
 from crewline.runtime.dependencies import DatabaseSession, RequestContext
 from crewline.users.models import User
 from crewline.users.schemas import UserResponse
@@ -15,10 +16,10 @@ router = APIRouter(tags=["auth"])
 
 @router.post("/auth/login")
 async def sign_in_with_password(
-    body: LoginRequest, context: RequestContext, client_address: ClientAddress
-) -> SessionResponse:
+    body: LoginRequest, context: RequestContext, session: DatabaseSession, device: RequestDevice
+) -> SignInResponse:
     return await service.sign_in_with_password(
-        context, email=body.email, password=body.password, client_address=client_address
+        context, session, email=body.email, password=body.password, device=device
     )
 
 

@@ -1,11 +1,12 @@
 """Creating, refreshing and revoking sessions."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewline.auth.models import AuthSession
+from crewline.auth.models import AuthSession, SingleUseToken
 from crewline.auth.schemas import SessionResponse
 from crewline.auth.tokens import create_access_token, derive_next_refresh_token
 from crewline.core.clock import get_current_time
@@ -19,11 +20,12 @@ REVOCATIONS_CHANNEL = "session_revocations"
 
 
 async def create_auth_session(
-    session: AsyncSession, settings: Settings, *, user: User
+    session: AsyncSession, settings: Settings, *, user: User, device_name: str | None = None
 ) -> SessionResponse:
     refresh_token = generate_token()
     auth_session = AuthSession(
         user_id=user.id,
+        device_name=device_name,
         refresh_token_hash=hash_token(refresh_token),
         refreshed_at=get_current_time(),
     )
@@ -67,4 +69,19 @@ async def refresh_auth_session(
 async def revoke_auth_sessions(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
     """Delete the sessions that match conditions. Every API process then closes their sockets."""
     await session.execute(delete(AuthSession).where(*conditions))
+    await request_socket_check(session)
+
+
+async def revoke_user_sessions(
+    session: AsyncSession, user_id: UUID, *, kept_session_id: UUID | None = None
+) -> None:
+    """Also cancel the user's unfinished sign-ins and password reset links."""
+    await session.execute(delete(SingleUseToken).filter_by(user_id=user_id))
+    await revoke_auth_sessions(
+        session, AuthSession.user_id == user_id, AuthSession.id != kept_session_id
+    )
+
+
+async def request_socket_check(session: AsyncSession) -> None:
+    """After the commit, close each socket whose session ended or whose user's role changed."""
     await session.execute(select(func.pg_notify(REVOCATIONS_CHANNEL, "")))

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
-from crewline.auth.models import AuthAttempt, AuthSession
+from crewline.auth.models import AuthAttempt, AuthSession, SingleUseToken
 from crewline.auth.sessions import SESSION_IDLE_TIMEOUT, revoke_auth_sessions
 from crewline.auth.throttle import THROTTLE_WINDOW
 from crewline.core.clock import get_current_time
@@ -20,3 +20,4 @@ async def delete_expired_auth_records(context: ServerContext) -> None:
         await session.execute(
             delete(AuthAttempt).where(AuthAttempt.created_at < now - THROTTLE_WINDOW)
         )
+        await session.execute(delete(SingleUseToken).where(SingleUseToken.expires_at < now))

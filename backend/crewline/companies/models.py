@@ -1,3 +1,6 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewline.core.models import Base, CreatedAt, OrgId, PrimaryKey
@@ -13,4 +16,5 @@ class CompanyDetails(Base):
     # Empty for a firm that is exempt from VAT.
     vat_number: Mapped[str]
     bank_account: Mapped[str]
+    logo_id: Mapped[UUID | None] = mapped_column(ForeignKey("attachments.id", ondelete="SET NULL"))
     created_at: Mapped[CreatedAt]

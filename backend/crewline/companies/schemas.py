@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from crewline.core.schemas import DisplayName, RequestModel, ResponseModel
 
@@ -14,6 +14,7 @@ class CompanyDetailsRequest(RequestModel):
     address: Address
     vat_number: Identifier
     bank_account: Identifier
+    logo_id: UUID | None = Field(None, description="The id of an uploaded image.")
 
 
 class CompanyDetailsResponse(ResponseModel):
@@ -22,3 +23,4 @@ class CompanyDetailsResponse(ResponseModel):
     address: str
     vat_number: str
     bank_account: str
+    logo_id: UUID | None

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewline.attachments.images import replace_image
 from crewline.companies.models import CompanyDetails
 from crewline.companies.schemas import CompanyDetailsRequest
 from crewline.numbers.models import BusinessNumber
@@ -43,6 +44,9 @@ async def create_company_details(
 async def save_company_details(
     session: AsyncSession, details: CompanyDetails, request: CompanyDetailsRequest
 ) -> None:
+    await replace_image(
+        session, org_id=details.org_id, old_id=details.logo_id, new_id=request.logo_id
+    )
     for name, value in request:
         setattr(details, name, value)
     session.add(details)
@@ -57,4 +61,5 @@ async def delete_company_details(session: AsyncSession, details: CompanyDetails)
         old_value=details.id,
         new_value=None,
     )
+    await replace_image(session, org_id=details.org_id, old_id=details.logo_id, new_id=None)
     await session.delete(details)

@@ -1,13 +1,20 @@
 """Configuration, read from environment variables."""
 
+from base64 import urlsafe_b64encode
 from pathlib import Path
 from typing import Annotated
+from urllib.parse import urlsplit
 
-from pydantic import AfterValidator, Field, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 BaseUrl = Annotated[
     str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
+]
+Sha256Fingerprints = Annotated[
+    list[Annotated[str, Field(pattern=r"^[0-9A-F]{2}(:[0-9A-F]{2}){31}$")]],
+    NoDecode,
+    BeforeValidator(lambda text: text.upper().replace(",", " ").split()),
 ]
 
 
@@ -25,8 +32,34 @@ class Settings(BaseSettings):
     whatsapp_verify_token: SecretStr
     whatsapp_api_url: BaseUrl = "https://graph.facebook.com/v26.0"
 
+    platform_api_key: SecretStr | None = Field(None, min_length=16)
+    smtp_url: str | None = Field(None, pattern=r"^smtps?://\S+$", repr=False)
+    mail_sender: str | None = None
+
     app_bundle_id: str = "app.crewline"
+    apple_team_id: str | None = None
+    android_certificate_fingerprints: Sha256Fingerprints = Field([], validate_default=False)
     push_relay_url: BaseUrl | None = None
+
+    @property
+    def public_host(self) -> str:
+        return urlsplit(self.public_url).hostname or ""
+
+    @property
+    def app_url_prefix(self) -> str:
+        return "crewline://"
+
+    @property
+    def passkey_origins(self) -> list[str]:
+        """iOS reports the associated domain, and Android the app's signing certificate."""
+        key_hashes = [
+            urlsafe_b64encode(bytes.fromhex(fingerprint.replace(":", ""))).decode().rstrip("=")
+            for fingerprint in self.android_certificate_fingerprints
+        ]
+        return [
+            f"https://{self.public_host}",
+            *(f"android:apk-key-hash:{item}" for item in key_hashes),
+        ]
 
 
 def load_settings() -> Settings:

@@ -38,7 +38,8 @@ async def claim_next_message(
     if message.backoff_until is not None and message.backoff_until > now:
         return None
     template = await find_message_template(session, message)
-    if error_code := _find_send_error(conversation, message, template):
+    number = await session.get_one(BusinessNumber, conversation.number_id)
+    if error_code := _find_send_error(conversation, message, number, template):
         await fail_message(session, conversation, message, error_code)
         return None
     if is_upload_required(message):
@@ -46,14 +47,15 @@ async def claim_next_message(
         message.backoff_until = now + UploadMediaJob.timeout
         enqueue_job(session, UploadMediaJob(org_id=message.org_id, message_id=message.id))
         return None
-    number = await session.get_one(BusinessNumber, conversation.number_id)
     message.send_started_at = now
     return DeliveryClaim(conversation, message, number, template)
 
 
 def _find_send_error(
-    conversation: Conversation, message: Message, template: Template | None
+    conversation: Conversation, message: Message, number: BusinessNumber, template: Template | None
 ) -> DeliveryErrorCode | None:
+    if not number.is_connected:
+        return DeliveryErrorCode.NUMBER_UNAVAILABLE
     if message.template is not None:
         is_broadcast = message.broadcast_id is not None
         return find_template_error(

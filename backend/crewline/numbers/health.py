@@ -18,7 +18,7 @@ NUMBER_ERRORS_BY_PROVIDER_CODE = {
 def set_number_error(
     session: AsyncSession, number: BusinessNumber, error_code: NumberErrorCode
 ) -> None:
-    if number.error_code != error_code:
+    if number.is_connected and number.error_code != error_code:
         number.status = NumberStatus.ERROR
         number.error_code = error_code
         record_number_update(session, number)

@@ -1,10 +1,12 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewline.core.models import Base, CreatedAt, OrgId, PrimaryKey
+
+IS_LINKED = text("business_numbers.status <> 'unlinked'")
 
 
 class AiMode(StrEnum):
@@ -17,6 +19,7 @@ class NumberStatus(StrEnum):
     PENDING = auto()
     ACTIVE = auto()
     ERROR = auto()
+    UNLINKED = auto()
 
 
 class NumberErrorCode(StrEnum):
@@ -25,10 +28,15 @@ class NumberErrorCode(StrEnum):
     ACCOUNT_RESTRICTED = auto()
     PAYMENT_REQUIRED = auto()
     NOT_REGISTERED = auto()
+    NOT_VERIFIED = auto()
+    PIN_INCORRECT = auto()
+    REGISTRATION_LOCKED = auto()
+    ACTIVATION_REFUSED = auto()
 
 
 class BusinessNumber(Base):
     __tablename__ = "business_numbers"
+    __table_args__ = (Index(None, "wa_phone_number_id", unique=True, postgresql_where=IS_LINKED),)
 
     id: Mapped[PrimaryKey]
     org_id: Mapped[OrgId] = mapped_column(index=True)
@@ -47,6 +55,11 @@ class BusinessNumber(Base):
     status: Mapped[NumberStatus]
     error_code: Mapped[NumberErrorCode | None]
     wa_business_account_id: Mapped[str]
-    wa_phone_number_id: Mapped[str] = mapped_column(unique=True)
+    wa_phone_number_id: Mapped[str]
     encrypted_access_token: Mapped[str]
     created_at: Mapped[CreatedAt]
+
+    @property
+    def is_connected(self) -> bool:
+        """Whether it sends and receives. One in error does, since a success clears the error."""
+        return self.status in (NumberStatus.ACTIVE, NumberStatus.ERROR)

@@ -9,14 +9,14 @@ from sqlalchemy.orm import QueryableAttribute
 from crewline.core.events import record_event
 from crewline.core.secrets import decrypt_secret
 from crewline.core.settings import Settings
-from crewline.numbers.models import BusinessNumber
+from crewline.numbers.models import IS_LINKED, BusinessNumber
 from crewline.numbers.schemas import NumberUpdatedEvent
 from crewline.providers.whatsapp.messages import NumberCredentials
 
 ValueT = TypeVar("ValueT")
 
 NUMBER_BY_PROVIDER_ID_QUERY = select(BusinessNumber).where(
-    BusinessNumber.wa_phone_number_id == bindparam("wa_phone_number_id")
+    BusinessNumber.wa_phone_number_id == bindparam("wa_phone_number_id"), IS_LINKED
 )
 
 
@@ -28,8 +28,10 @@ async def list_numbers(session: AsyncSession, *, org_id: UUID) -> Sequence[Busin
 async def find_number_by_provider_id(
     session: AsyncSession, wa_phone_number_id: str
 ) -> BusinessNumber | None:
+    """Return None also for a number that is pending or unlinked."""
     parameters = {"wa_phone_number_id": wa_phone_number_id}
-    return (await session.scalars(NUMBER_BY_PROVIDER_ID_QUERY, parameters)).first()
+    number = (await session.scalars(NUMBER_BY_PROVIDER_ID_QUERY, parameters)).first()
+    return number if number and number.is_connected else None
 
 
 def decrypt_credentials(settings: Settings, number: BusinessNumber) -> NumberCredentials:

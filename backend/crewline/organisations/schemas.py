@@ -1,7 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from crewline.core.schemas import ResponseModel
+from crewline.core.schemas import (
+    DisplayName,
+    LanguageCode,
+    RequestModel,
+    ResponseModel,
+    TimezoneName,
+)
+
+
+class OrganisationRequest(RequestModel):
+    name: DisplayName
+    default_language: LanguageCode
+    timezone: TimezoneName
 
 
 class OrganisationResponse(ResponseModel):

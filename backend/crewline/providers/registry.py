@@ -5,6 +5,7 @@ from dataclasses import dataclass
 import httpx
 
 from crewline.core.settings import Settings
+from crewline.providers.mail import SmtpMailer
 from crewline.providers.push.relay import PushRelay
 from crewline.providers.whatsapp.client import WhatsAppClient
 
@@ -12,12 +13,15 @@ from crewline.providers.whatsapp.client import WhatsAppClient
 @dataclass(frozen=True, kw_only=True)
 class Providers:
     whatsapp: WhatsAppClient
+    mailer: SmtpMailer | None
     push_relay: PushRelay | None
 
 
 def create_providers(settings: Settings) -> Providers:
     http_client = httpx.AsyncClient()
+    mail_sender = settings.mail_sender or f"Crewline <no-reply@{settings.public_host}>"
     return Providers(
+        mailer=SmtpMailer(settings.smtp_url, sender=mail_sender) if settings.smtp_url else None,
         whatsapp=WhatsAppClient(http_client, api_url=settings.whatsapp_api_url),
         push_relay=(
             PushRelay(http_client, url=settings.push_relay_url) if settings.push_relay_url else None

@@ -17,13 +17,16 @@ from crewline.core.events import EVENTS_CHANNEL
 from crewline.realtime.event_log import BATCH_SIZE, read_event_frames
 from crewline.realtime.schemas import CloseCode
 from crewline.realtime.subscription import Subscription
+from crewline.users.models import User
 
 # Polling detects a dead connection and recovers from a missed notification.
 POLL_INTERVAL_SECONDS = 5
 QUERY_TIMEOUT_SECONDS = 10
 RECONNECT_DELAY_SECONDS = 0.5
 
-LIVE_SESSIONS_QUERY = select(AuthSession.id).where(AuthSession.id == any_(bindparam("ids")))
+SESSION_ROLES_QUERY = (
+    select(AuthSession.id, User.role).join(User).where(AuthSession.id == any_(bindparam("ids")))
+)
 
 logger = structlog.get_logger()
 
@@ -129,7 +132,11 @@ class EventHub:
             for subscription in channel.subscriptions
         ]
         session_ids = [subscription.member.auth_session_id for subscription in subscriptions]
-        live_ids = set(await connection.scalars(LIVE_SESSIONS_QUERY, {"ids": session_ids}))
+        rows = await connection.execute(SESSION_ROLES_QUERY, {"ids": session_ids})
+        roles_by_session_id = {row.id: row.role for row in rows}
         for subscription in subscriptions:
-            if subscription.member.auth_session_id not in live_ids:
+            role = roles_by_session_id.get(subscription.member.auth_session_id)
+            if role is None:
                 subscription.request_close(CloseCode.UNAUTHORIZED)
+            elif role != subscription.member.role:
+                subscription.request_close(CloseCode.FORBIDDEN)

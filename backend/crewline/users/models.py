@@ -25,6 +25,12 @@ class User(Base):
     role: Mapped[UserRole] = mapped_column(default=UserRole.AGENT)
     # The language in which the user reads and writes messages.
     language: Mapped[str]
+    # The user's id in the parent platform.
+    external_id: Mapped[str | None] = mapped_column(unique=True)
+    avatar_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("attachments.id", ondelete="SET NULL")
+    )
     password_hash: Mapped[str | None]
+    mfa_enabled: Mapped[bool] = mapped_column(default=False, server_default="false")
     is_active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreatedAt]

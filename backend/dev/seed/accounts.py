@@ -1,6 +1,6 @@
 """The logins in dev/accounts.json."""
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from crewline.users.models import UserRole
 from dev.settings import BACKEND_DIRECTORY
@@ -14,10 +14,12 @@ class AccountData(BaseModel):
     role: UserRole
     language: str
     organisation: str | None = None
+    mfa_enabled: bool = Field(False, alias="mfaEnabled")
 
 
 class AccountsFile(BaseModel):
     password: str
+    totp_secret: str = Field(alias="totpSecret")
     accounts: dict[str, AccountData]
 
 

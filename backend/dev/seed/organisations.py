@@ -5,10 +5,13 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.auth.passwords import hash_password
+from crewline.core.secrets import encrypt_secret
+from crewline.mfa.models import TotpCredential
 from crewline.organisations.models import Organisation
 from crewline.users.models import User
 from dev.seed.accounts import AccountData, load_accounts
 from dev.seed.context import TIMEZONE, SeedContext
+from dev.settings import create_dev_settings
 
 FIRM_NAME = "Maasveld Verwarming"
 
@@ -30,9 +33,13 @@ async def create_user(
         role=account.role,
         language=account.language,
         password_hash=password_hash,
+        mfa_enabled=account.mfa_enabled,
     )
     session.add(user)
     await session.flush()
+    if account.mfa_enabled:
+        encrypted_secret = encrypt_secret(create_dev_settings(), load_accounts().totp_secret)
+        session.add(TotpCredential(user_id=user.id, encrypted_secret=encrypted_secret))
     return user
 
 

@@ -38,6 +38,7 @@ def format_summary() -> str:
         f"  API                        http://localhost:{API_PORT}",
         f"\nLogins, all with the password {accounts_file.password}",
         *logins,
+        f"\nTwo-factor codes for admins  http://127.0.0.1:{SIMULATOR_PORT}/#authenticator",
     ]
     return "\n".join(lines) + "\n"
 

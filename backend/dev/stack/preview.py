@@ -8,7 +8,7 @@ from crewline.domains import load_metadata
 from crewline.runtime.context import ServerContext
 from dev.providers import create_dev_providers
 from dev.settings import create_dev_settings
-from dev.stack import organisation_fixture
+from dev.stack import organisation_fixture, totp_fixture
 from dev.stack.services import WEB_EXPORT_DIRECTORY
 
 load_metadata()
@@ -16,6 +16,7 @@ settings = create_dev_settings()
 app = FastAPI(openapi_url=None)
 app.state.context = ServerContext(settings, create_dev_providers(settings))
 app.include_router(organisation_fixture.router, prefix="/fixtures")
+app.include_router(totp_fixture.router, prefix="/fixtures")
 app.mount("/", StaticFiles(directory=WEB_EXPORT_DIRECTORY))
 
 

@@ -7,7 +7,7 @@ from crewline.conversations.models import Conversation
 from crewline.core.secrets import encrypt_secret
 from crewline.numbers.models import BusinessNumber, NumberStatus
 from crewline.organisations.models import Organisation
-from crewline.users.models import User
+from crewline.users.models import User, UserRole
 
 
 async def save_entity(context, entity):
@@ -30,6 +30,7 @@ async def create_organisation(context, **overrides):
 
 async def create_user(context, **overrides):
     defaults = {"name": "Daan Peeters", "email": f"{uuid4().hex}@firm.example", "language": "en"}
+    defaults["mfa_enabled"] = overrides.get("role") == UserRole.ADMIN
     return await save_entity(context, User(**defaults | overrides))
 
 

@@ -1,5 +1,6 @@
 import { clearError, createElement, showError } from './dom.js';
 import { createAccountsPanel } from './panels/accounts.js';
+import { createAuthenticatorPanel } from './panels/authenticator.js';
 import { createChatsPanel } from './panels/chats.js';
 import { createMailPanel } from './panels/mail.js';
 import { createTemplatesPanel } from './panels/templates.js';
@@ -12,6 +13,7 @@ const panels = [
   createTemplatesPanel(),
   createMailPanel(),
   createAccountsPanel(),
+  createAuthenticatorPanel(),
 ];
 
 function getPanelHash(panel) {

@@ -1,0 +1,12 @@
+import click
+
+from crewline.cli import accounts
+
+
+@click.group()
+def cli() -> None:
+    """Operator tasks. They read the same environment variables as the server."""
+
+
+cli.add_command(accounts.create_organisation)
+cli.add_command(accounts.reset_mfa)

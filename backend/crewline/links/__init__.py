@@ -1,0 +1,1 @@
+"""Links that open the app: their URLs, fallback page and association files."""

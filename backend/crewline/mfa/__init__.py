@@ -1,0 +1,1 @@
+"""Two-factor authentication with TOTP and recovery codes."""

@@ -1,0 +1,1 @@
+"""Linking, configuring and unlinking business numbers."""

@@ -1,0 +1,1 @@
+"""Registration of passkeys, and sign-in with them (WebAuthn)."""

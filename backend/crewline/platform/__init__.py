@@ -1,0 +1,1 @@
+"""The routes with which the parent platform provisions organisations and users."""

@@ -1,0 +1,1 @@
+"""What users manage themselves: profile, password and signed-in devices."""
