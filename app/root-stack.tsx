@@ -2,13 +2,16 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Portal } from 'react-native-paper';
 
+import { AdminGuard } from '@/components/more/admin-guard';
+
 import { authGroups, createEntryGuard } from './routes/auth';
 import { inboxScreens } from './routes/inbox';
+import { adminSettingsScreens, settingsScreens } from './routes/settings';
 import { Tabs } from './tabs';
 
 /**
- * A feature lists its screens in app/routes/ and spreads them into `Main`. A screen declares its
- * params with StaticScreenProps, from which every useNavigation() call gets its types.
+ * A feature lists its screens in app/routes/ and spreads them into `Main` or `Admin`. A screen
+ * declares its params with StaticScreenProps, from which every useNavigation() call gets its types.
  */
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -21,6 +24,14 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...inboxScreens,
+        ...settingsScreens,
+      },
+    },
+    Admin: {
+      if: createEntryGuard('main'),
+      screenLayout: ({ children }) => <AdminGuard>{children}</AdminGuard>,
+      screens: {
+        ...adminSettingsScreens,
       },
     },
   },

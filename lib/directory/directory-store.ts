@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 
 import type {
+  FeatureKey,
+  FeatureResponse,
   LabelResponse,
   NumberResponse,
   OrganisationResponse,
@@ -14,6 +16,7 @@ type DirectoryState = {
   users: UserResponse[];
   numbers: NumberResponse[];
   labels: LabelResponse[];
+  features: FeatureResponse[];
 };
 
 /** The organisation's small lists, available offline. */
@@ -21,6 +24,7 @@ export const useDirectoryStore = create<DirectoryState>(() => ({
   users: [],
   numbers: [],
   labels: [],
+  features: [],
 }));
 
 registerCache('directory', useDirectoryStore);
@@ -35,4 +39,13 @@ export function useBusinessNumber(numberId: string | undefined): NumberResponse 
 
 export function useLabel(labelId: string | undefined): LabelResponse | undefined {
   return useDirectoryStore((state) => state.labels.find((label) => label.id === labelId));
+}
+
+/** Return false until the organisation's flags have loaded. */
+export function isFeatureEnabled(key: FeatureKey, state = useDirectoryStore.getState()): boolean {
+  return state.features.some((feature) => feature.key === key && feature.enabled);
+}
+
+export function useIsFeatureEnabled(key: FeatureKey): boolean {
+  return useDirectoryStore((state) => isFeatureEnabled(key, state));
 }

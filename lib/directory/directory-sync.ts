@@ -2,6 +2,9 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import {
   getOrganisationOptions,
+  getOrganisationQueryKey,
+  listFeaturesOptions,
+  listFeaturesQueryKey,
   listLabelsOptions,
   listNumbersOptions,
   listNumbersQueryKey,
@@ -30,6 +33,11 @@ export function startDirectorySync(): () => void {
     new QueryObserver(queryClient, listLabelsOptions()).subscribe(({ data }) => {
       if (data) useDirectoryStore.setState({ labels: data.items });
     }),
+    new QueryObserver(queryClient, listFeaturesOptions()).subscribe(({ data }) => {
+      if (data) useDirectoryStore.setState({ features: data.items });
+    }),
+    invalidateOnEvents(['feature.updated'], listFeaturesQueryKey()),
+    invalidateOnEvents(['hours.updated'], getOrganisationQueryKey()),
     invalidateOnEvents(['number.updated'], listNumbersQueryKey()),
   ];
   return () => stopFunctions.forEach((stopSubscription) => stopSubscription());

@@ -2,5 +2,8 @@ export { auth } from './auth';
 export { common } from './common';
 export { conversation } from './conversation';
 export { errors } from './errors';
+export { features } from './features';
+export { hours } from './hours';
 export { inbox } from './inbox';
 export { more } from './more';
+export { onCall } from './on-call';

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { spacing } from '@/constants/theme';
+
+import { AdminTile } from './admin-tile';
+
+const TILES = [
+  { route: 'OpeningHours', icon: 'clock-outline', labelKey: 'hours.shortTitle' },
+] as const;
+
+export function AdminSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Section title={t('more.admin')}>
+      <Card padding="none" style={styles.grid}>
+        {TILES.map(({ route, icon, labelKey }) => (
+          <AdminTile
+            key={route}
+            icon={icon}
+            label={t(labelKey)}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xsmall },
+});

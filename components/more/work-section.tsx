@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { OnCallRow } from '@/components/on-call/on-call-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { SettingsRow } from '@/components/ui/settings-row';
+
+export function WorkSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Section title={t('more.work')}>
+      <RowGroup>
+        <OnCallRow />
+        <SettingsRow
+          icon="toggle-switch-outline"
+          tone="teal"
+          title={t('features.title')}
+          onPress={() => navigation.navigate('Features')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,20 @@
+export const onCall = {
+  title: 'On call',
+  loadFailed: 'Couldn’t load the rota',
+  now: 'On call now',
+  upcoming: 'Coming up',
+  nobody: 'Nobody',
+  emptyTitle: 'No shifts planned',
+  explanation:
+    'Outside opening hours, only those on call are notified of unassigned messages. If nobody is on call, everyone is.',
+  add: 'Add shift',
+  edit: 'Edit shift',
+  colleague: 'Colleague',
+  startDate: 'Start date',
+  startTime: 'Start time',
+  endDate: 'End date',
+  endTime: 'End time',
+  endBeforeStart: 'End the shift after it starts',
+  endInPast: 'This time has already passed',
+  deleteQuestion: 'Delete this shift?',
+};

@@ -1,0 +1,38 @@
+import type { hours as english } from '../en/hours';
+
+export const hours: typeof english = {
+  title: 'Openingstijden',
+  shortTitle: 'Tijden',
+  loadFailed: 'De openingstijden konden niet worden geladen',
+  everyWeek: 'Elke week',
+  closed: 'Gesloten',
+  notSet: 'Niet ingesteld',
+  opens: '{{day}} open om',
+  closes: '{{day}} dicht om',
+  endsNextDay: 'Tot de volgende dag',
+  addInterval: '{{day}}: tijden toevoegen',
+  removeInterval: '{{day}}: deze tijden verwijderen',
+  timezone: 'Tijdzone',
+  changeTimezone: 'Wijzig',
+  status: {
+    unset: 'Geen tijden ingesteld, dus je geldt als open',
+    open: 'Nu open',
+    openUntil: 'Nu open, tot {{time}}',
+    closed: 'Nu gesloten',
+    closedUntil: 'Gesloten tot {{time}}',
+  },
+  closures: {
+    title: 'Vrije dagen',
+    detail: 'De hele dag gesloten',
+    loadFailed: 'De vrije dagen konden niet worden geladen',
+    add: 'Vrije dag toevoegen',
+    edit: 'Vrije dag bewerken',
+    name: 'Naam (optioneel)',
+    namePlaceholder: 'Kerstmis',
+    firstDay: 'Eerste dag gesloten',
+    lastDay: 'Laatste dag gesloten',
+    appliesTo: 'Geldt voor',
+    allNumbers: 'Alle nummers',
+    deletion: { title: 'Deze vrije dag verwijderen?', message: 'Je gewone tijden gelden dan weer.' },
+  },
+};
