@@ -4,7 +4,8 @@ import { Portal } from 'react-native-paper';
 
 import { AdminGuard } from '@/components/more/admin-guard';
 
-import { authGroups, createEntryGuard } from './routes/auth';
+import { accountScreens } from './routes/account';
+import { authGroups, createEntryGuard, sessionIndependentScreens } from './routes/auth';
 import { inboxScreens } from './routes/inbox';
 import { adminSettingsScreens, settingsScreens } from './routes/settings';
 import { Tabs } from './tabs';
@@ -24,6 +25,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...inboxScreens,
+        ...accountScreens,
         ...settingsScreens,
       },
     },
@@ -34,6 +36,7 @@ export const RootStack = createNativeStackNavigator({
         ...adminSettingsScreens,
       },
     },
+    SessionIndependent: { screens: sessionIndependentScreens },
   },
 });
 

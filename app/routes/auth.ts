@@ -1,5 +1,8 @@
 import { NoAccessScreen } from '@/components/auth/no-access-screen';
 import { SignInScreen } from '@/components/auth/sign-in-screen';
+import { RecoveryCodesScreen } from '@/components/mfa/recovery-codes-screen';
+import { TotpChallengeScreen } from '@/components/mfa/totp-challenge-screen';
+import { TotpSetupScreen } from '@/components/mfa/totp-setup-screen';
 import { selectEntryScreen, type EntryScreen } from '@/lib/session/entry-screen';
 import { useSessionStore } from '@/lib/session/session-store';
 
@@ -11,6 +14,15 @@ export function createEntryGuard(entryScreen: EntryScreen): () => boolean {
 }
 
 export const authGroups = {
-  SignedOut: { if: createEntryGuard('signIn'), screens: { SignIn: SignInScreen } },
+  SignedOut: {
+    if: createEntryGuard('signIn'),
+    screens: { SignIn: SignInScreen, TotpChallenge: TotpChallengeScreen },
+  },
+  WithoutMfa: { if: createEntryGuard('mfaSetup'), screens: { RequiredTotpSetup: TotpSetupScreen } },
   WithoutOrganisation: { if: createEntryGuard('noAccess'), screens: { NoAccess: NoAccessScreen } },
+};
+
+/** These stay open when the session changes. They come last, so that none is the initial route. */
+export const sessionIndependentScreens = {
+  RecoveryCodes: { screen: RecoveryCodesScreen, options: { gestureEnabled: false } },
 };

@@ -5,31 +5,32 @@ import { z } from 'zod/v3';
 
 import { signInWithPasswordMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { playHaptic } from '@/lib/feedback/haptics';
-import { i18n } from '@/lib/i18n';
-import { startSession, useSessionStore } from '@/lib/session/session-store';
+import { deviceHeaders } from '@/lib/session/device-headers';
+import { useSessionStore } from '@/lib/session/session-store';
 import { emailSchema } from '@/lib/validation/fields';
+import { currentPasswordSchema } from '@/lib/validation/passwords';
 
-const credentialsSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, i18n.t('auth.passwordRequired')),
-});
+import { useSignInResult } from './use-sign-in-result';
 
-export function useSignInForm() {
+const credentialsSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+export function useSignInForm(initialEmail?: string) {
+  const handleSignInResult = useSignInResult();
   const expiredUser = useSessionStore((state) => state.expiredUser);
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: expiredUser?.email ?? '', password: '' },
+    defaultValues: { email: initialEmail ?? expiredUser?.email ?? '', password: '' },
   });
   const signIn = useMutation({
     ...signInWithPasswordMutation(),
     meta: { isErrorHandled: true },
-    onSuccess: startSession,
+    onSuccess: handleSignInResult,
     onError: () => playHaptic('error'),
   });
 
   return {
     form,
-    submitForm: form.handleSubmit((credentials) => signIn.mutate({ body: credentials })),
+    submitForm: form.handleSubmit((body) => signIn.mutate({ body, headers: deviceHeaders })),
     isSubmitting: signIn.isPending,
     error: signIn.error,
     hasSessionExpired: expiredUser !== undefined,

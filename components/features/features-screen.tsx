@@ -38,7 +38,10 @@ function FeatureRow({ feature: { key, enabled } }: FeatureRowProps) {
   if (!isAdmin) {
     const label = t(enabled ? 'common.on' : 'common.off');
     return (
-      <SettingsRow {...content} trailing={<Tag label={label} tone={enabled ? 'success' : 'neutral'} />} />
+      <SettingsRow
+        {...content}
+        trailing={<Tag label={label} tone={enabled ? 'success' : 'neutral'} />}
+      />
     );
   }
   return (

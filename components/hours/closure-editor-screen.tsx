@@ -27,7 +27,8 @@ export function ClosureEditorScreen({ route }: ClosureEditorScreenProps) {
   const numberIds = useController({ control, name: 'numberIds' }).field;
 
   function changeFirstDate(date: Date) {
-    if (date > lastDate.value || isSameDay(firstDate.value, lastDate.value)) lastDate.onChange(date);
+    if (date > lastDate.value || isSameDay(firstDate.value, lastDate.value))
+      lastDate.onChange(date);
     firstDate.onChange(date);
   }
 

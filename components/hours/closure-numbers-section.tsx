@@ -19,7 +19,9 @@ export function ClosureNumbersSection({ value, onChange }: ClosureNumbersSection
   const selectedIds = value ?? [];
 
   function setNumberSelected(numberId: string, isSelected: boolean) {
-    const nextIds = isSelected ? [...selectedIds, numberId] : selectedIds.filter((id) => id !== numberId);
+    const nextIds = isSelected
+      ? [...selectedIds, numberId]
+      : selectedIds.filter((id) => id !== numberId);
     onChange(nextIds.length > 0 ? nextIds : null);
   }
 
@@ -27,7 +29,11 @@ export function ClosureNumbersSection({ value, onChange }: ClosureNumbersSection
   return (
     <Section title={t('hours.closures.appliesTo')}>
       <RowGroup dividerInset={spacing.medium}>
-        <CheckboxRow title={t('hours.closures.allNumbers')} isChecked={!value} onChange={() => onChange(null)} />
+        <CheckboxRow
+          title={t('hours.closures.allNumbers')}
+          isChecked={!value}
+          onChange={() => onChange(null)}
+        />
         {numbers.map((number) => (
           <CheckboxRow
             key={number.id}

@@ -65,7 +65,11 @@ export function DayRow({ weekday, intervals, onChange }: DayRowProps) {
         style={styles.toggle}
       >
         <SwitchIndicator isOn={isOpen} />
-        <AppText weight="semibold" color={isOpen ? 'onSurface' : 'onSurfaceSubtle'} style={styles.name}>
+        <AppText
+          weight="semibold"
+          color={isOpen ? 'onSurface' : 'onSurfaceSubtle'}
+          style={styles.name}
+        >
           {width / fontScale < MIN_WIDTH_FOR_FULL_NAME ? formatWeekday(weekday, 'EEE') : day}
         </AppText>
         {!isOpen && (

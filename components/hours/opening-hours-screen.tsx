@@ -49,14 +49,24 @@ export function OpeningHoursScreen() {
   );
 
   return (
-    <QueryScreen title={t('hours.title')} actions={saveButton} query={query} errorTitle={t('hours.loadFailed')}>
+    <QueryScreen
+      title={t('hours.title')}
+      actions={saveButton}
+      query={query}
+      errorTitle={t('hours.loadFailed')}
+    >
       {(hours) => (
         <>
           <HoursStatusBanner hours={hours} />
           <Section title={t('hours.everyWeek')}>
             <RowGroup dividerInset={spacing.medium}>
               {WEEKDAYS.map((weekday) => (
-                <DayRow key={weekday} weekday={weekday} intervals={draft ?? hours.items} onChange={setDraft} />
+                <DayRow
+                  key={weekday}
+                  weekday={weekday}
+                  intervals={draft ?? hours.items}
+                  onChange={setDraft}
+                />
               ))}
             </RowGroup>
           </Section>

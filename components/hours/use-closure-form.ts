@@ -24,7 +24,10 @@ export function useClosureForm(closure: ClosureResponse | undefined) {
     },
   });
   const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
-  const options = { meta: { invalidates: [listClosuresQueryKey()] }, onSuccess: () => leaveScreen() };
+  const options = {
+    meta: { invalidates: [listClosuresQueryKey()] },
+    onSuccess: () => leaveScreen(),
+  };
 
   function saveClosure({ name, date, lastDate, numberIds }: ClosureValues) {
     const body = {
@@ -33,7 +36,9 @@ export function useClosureForm(closure: ClosureResponse | undefined) {
       lastDate: lightFormat(max([date, lastDate]), 'yyyy-MM-dd'),
       numberIds,
     };
-    return closure ? updateClosure({ path: { closure_id: closure.id }, body }) : createClosure({ body });
+    return closure
+      ? updateClosure({ path: { closure_id: closure.id }, body })
+      : createClosure({ body });
   }
 
   const save = useMutation({ mutationFn: saveClosure, ...options });

@@ -18,6 +18,13 @@ export function AppearanceRow() {
   }));
 
   return (
-    <OptionRow icon="theme-light-dark" tone="neutral" title={t('more.appearance.title')} options={options} value={preference} onChange={setAppearancePreference} />
+    <OptionRow
+      icon="theme-light-dark"
+      tone="neutral"
+      title={t('more.appearance.title')}
+      options={options}
+      value={preference}
+      onChange={setAppearancePreference}
+    />
   );
 }

@@ -58,7 +58,9 @@ export function OnCallScreen() {
   return (
     <QueryScreen
       title={t('onCall.title')}
-      actions={isAdmin && hasShifts && <Button variant="text" {...addAction} label={t('common.add')} />}
+      actions={
+        isAdmin && hasShifts && <Button variant="text" {...addAction} label={t('common.add')} />
+      }
       query={query}
       errorTitle={t('onCall.loadFailed')}
     >

@@ -33,7 +33,12 @@ function BoundaryFields({ control, name }: BoundaryFieldsProps) {
         error={fieldState.error?.message}
         style={styles.date}
       />
-      <DateTimeField {...valueProps} mode="time" label={t(`onCall.${name}Time`)} style={styles.time} />
+      <DateTimeField
+        {...valueProps}
+        mode="time"
+        label={t(`onCall.${name}Time`)}
+        style={styles.time}
+      />
     </View>
   );
 }
@@ -48,7 +53,11 @@ export function ShiftEditorScreen({ route }: ShiftEditorScreenProps) {
   const users = useDirectoryStore((state) => state.users);
   const userOptions = users
     .filter((user) => user.isActive)
-    .map(({ id, name }) => ({ value: id, title: name, leading: <Avatar personId={id} name={name} size={32} /> }));
+    .map(({ id, name }) => ({
+      value: id,
+      title: name,
+      leading: <Avatar personId={id} name={name} size={32} />,
+    }));
 
   return (
     <FormScreen

@@ -16,8 +16,15 @@ import {
 import { i18n } from '@/lib/i18n';
 
 const shiftSchema = z
-  .object({ userId: z.string(), start: z.date(), end: z.date().refine(isFuture, i18n.t('onCall.endInPast')) })
-  .refine(({ start, end }) => start < end, { path: ['end'], message: i18n.t('onCall.endBeforeStart') });
+  .object({
+    userId: z.string(),
+    start: z.date(),
+    end: z.date().refine(isFuture, i18n.t('onCall.endInPast')),
+  })
+  .refine(({ start, end }) => start < end, {
+    path: ['end'],
+    message: i18n.t('onCall.endBeforeStart'),
+  });
 
 export type ShiftValues = z.infer<typeof shiftSchema>;
 

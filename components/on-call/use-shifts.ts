@@ -2,7 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { isAfter } from 'date-fns/isAfter';
 
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { listShiftsOptions, listShiftsQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
+import {
+  listShiftsOptions,
+  listShiftsQueryKey,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useInvalidateOnEvents } from '@/lib/realtime/query-invalidation';
 
 export function useShifts() {

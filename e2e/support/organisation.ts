@@ -5,7 +5,11 @@ import { simulator } from './simulator';
 type UserKey = 'agent' | 'colleague' | 'admin';
 type CreatedIds = { id: string; numberId: string | null; userIds: Record<UserKey, string> };
 
-export type OrganisationOptions = { hasAdminMfa?: boolean; isNumberLinked?: boolean; userLanguage?: string };
+export type OrganisationOptions = {
+  hasAdminMfa?: boolean;
+  isNumberLinked?: boolean;
+  userLanguage?: string;
+};
 export type TestOrganisation = Awaited<ReturnType<typeof createOrganisation>>;
 
 /** The routes of backend/dev/stack/preview.py, which write to the test database directly. */
@@ -24,7 +28,13 @@ export async function createOrganisation({
   function buildUser(key: UserKey, userName: string) {
     const email = `${key}@firm-${whatsappAccount.id}.example`;
     const role = key === 'admin' ? key : 'agent';
-    return { name: userName, email, role, language: userLanguage, mfaEnabled: role === 'admin' && hasAdminMfa };
+    return {
+      name: userName,
+      email,
+      role,
+      language: userLanguage,
+      mfaEnabled: role === 'admin' && hasAdminMfa,
+    };
   }
 
   const agent = buildUser('agent', 'Alex Visser');

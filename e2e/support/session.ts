@@ -35,7 +35,8 @@ export async function submitSignInForm(page: Page, login: Login): Promise<void> 
 /** Sign in and wait for the tabs. */
 export async function signIn(page: Page, login: Login): Promise<void> {
   await submitSignInForm(page, login);
-  if (login.mfaEnabled) await page.getByLabel('6-digit code').fill(await createUnusedTotpCode(login));
+  if (login.mfaEnabled)
+    await page.getByLabel('6-digit code').fill(await createUnusedTotpCode(login));
   await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
 }
 
@@ -46,7 +47,10 @@ async function createSession(login: Login): Promise<SessionResponse> {
     password: login.password ?? seededPassword,
   });
   if ('accessToken' in result) return result;
-  return client.post('/auth/totp', { mfaToken: result.mfaToken, code: await createUnusedTotpCode(login) });
+  return client.post('/auth/totp', {
+    mfaToken: result.mfaToken,
+    code: await createUnusedTotpCode(login),
+  });
 }
 
 /** Create a client that calls the API in a separate session of `login`. */

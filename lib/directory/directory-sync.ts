@@ -9,6 +9,7 @@ import {
   listNumbersOptions,
   listNumbersQueryKey,
   listUsersOptions,
+  listUsersQueryKey,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
 import { invalidateOnEvents } from '@/lib/realtime/query-invalidation';
@@ -39,6 +40,7 @@ export function startDirectorySync(): () => void {
     invalidateOnEvents(['feature.updated'], listFeaturesQueryKey()),
     invalidateOnEvents(['hours.updated'], getOrganisationQueryKey()),
     invalidateOnEvents(['number.updated'], listNumbersQueryKey()),
+    invalidateOnEvents(['user.updated'], listUsersQueryKey()),
   ];
   return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
 }

@@ -8,11 +8,18 @@ test('weekday 0 is Monday', () => {
 });
 
 test('suggests the times of the nearest earlier day for a closed day', () => {
-  expect(suggestInterval([mondayMorning, fridayEvening], 2)).toEqual({ ...mondayMorning, weekday: 2 });
+  expect(suggestInterval([mondayMorning, fridayEvening], 2)).toEqual({
+    ...mondayMorning,
+    weekday: 2,
+  });
 });
 
 test('suggests a second interval that continues past midnight', () => {
-  expect(suggestInterval([fridayEvening], 4)).toEqual({ weekday: 4, opens: '23:30', closes: '02:30' });
+  expect(suggestInterval([fridayEvening], 4)).toEqual({
+    weekday: 4,
+    opens: '23:30',
+    closes: '02:30',
+  });
 });
 
 test('keeps the intervals in weekday order when a day opens', () => {

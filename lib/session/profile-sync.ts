@@ -1,5 +1,7 @@
 import { AppState } from 'react-native';
 
+import { subscribeToEvent } from '@/lib/realtime/events';
+
 import { reloadSessionUser } from './session-actions';
 import { getSessionUser } from './session-store';
 
@@ -16,3 +18,7 @@ export function startProfileSync(): () => void {
   });
   return () => subscription.remove();
 }
+
+subscribeToEvent('user.updated', ({ data }) => {
+  if (data.id === getSessionUser()?.id) syncProfile();
+});

@@ -6,5 +6,8 @@ export const features: typeof english = {
   heading: 'Voor het hele team',
   footnote: 'Een wijziging geldt direct op ieders telefoon.',
   teamMap: { title: 'Teamkaart', description: 'Zie waar collega’s zijn en wie het dichtstbij is' },
-  aiQuotes: { title: 'AI-offertes', description: 'Laat de AI offertes opstellen die je team nakijkt' },
+  aiQuotes: {
+    title: 'AI-offertes',
+    description: 'Laat de AI offertes opstellen die je team nakijkt',
+  },
 };

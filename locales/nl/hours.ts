@@ -33,6 +33,9 @@ export const hours: typeof english = {
     lastDay: 'Laatste dag gesloten',
     appliesTo: 'Geldt voor',
     allNumbers: 'Alle nummers',
-    deletion: { title: 'Deze vrije dag verwijderen?', message: 'Je gewone tijden gelden dan weer.' },
+    deletion: {
+      title: 'Deze vrije dag verwijderen?',
+      message: 'Je gewone tijden gelden dan weer.',
+    },
   },
 };

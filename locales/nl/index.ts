@@ -5,5 +5,6 @@ export { errors } from './errors';
 export { features } from './features';
 export { hours } from './hours';
 export { inbox } from './inbox';
+export { mfa } from './mfa';
 export { more } from './more';
 export { onCall } from './on-call';
