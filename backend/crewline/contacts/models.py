@@ -17,6 +17,7 @@ class Contact(Base):
     wa_user_id: Mapped[str | None]
     name: Mapped[str | None]
     is_name_set_by_staff: Mapped[bool] = mapped_column(default=False)
+    address: Mapped[str | None]
     language: Mapped[str]
     # Broadcasts skip the contact while this is set.
     is_opted_out: Mapped[bool] = mapped_column(default=False, server_default="false")

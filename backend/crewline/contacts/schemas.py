@@ -7,5 +7,6 @@ class ContactResponse(ResponseModel):
     id: UUID
     phone_e164: str | None
     name: str | None
+    address: str | None
     language: str
     is_opted_out: bool

@@ -7,6 +7,7 @@ from pydantic import Field
 
 from crewline.conversations.schemas import ConversationUpdatedEvent
 from crewline.core.schemas import RequestModel, ResponseModel
+from crewline.labels.schemas import LabelDeletedEvent, LabelUpdatedEvent
 from crewline.messages.schemas import (
     MentionNewEvent,
     MessageNewEvent,
@@ -17,6 +18,8 @@ from crewline.numbers.schemas import NumberUpdatedEvent
 
 EVENT_TYPES = (
     ConversationUpdatedEvent,
+    LabelDeletedEvent,
+    LabelUpdatedEvent,
     MentionNewEvent,
     MessageNewEvent,
     MessageStatusEvent,

@@ -1,0 +1,1 @@
+"""Editing contacts, and starting a conversation with one."""
