@@ -5,6 +5,7 @@ import { registerServices, type Services } from '@/lib/device/services';
 import { startDirectorySync } from '@/lib/directory/directory-sync';
 import { useOutboxStore } from '@/lib/outbox/outbox-store';
 import { startOutboxSending } from '@/lib/outbox/sender';
+import { startPushRegistration } from '@/lib/push/registration';
 import { startConnection } from '@/lib/realtime/connection';
 import { startMemberSubscriptions } from '@/lib/session/member-scope';
 import { startProfileSync } from '@/lib/session/profile-sync';
@@ -35,6 +36,7 @@ export function startSubscriptions(): () => void {
       startCacheSaving,
       startDirectorySync,
       startOutboxSending,
+      startPushRegistration,
       startConnection,
     ]),
   ];

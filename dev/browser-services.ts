@@ -3,13 +3,21 @@ import './browser-language';
 import type { Services } from '@/lib/device/services';
 
 import { getDevelopmentApiUrl } from './api-url';
+import { fakeAudioOutput } from './fakes/fake-audio-output';
 import { FakeDateTimePicker } from './fakes/fake-date-time-picker';
+import { fakeFilePicker } from './fakes/fake-file-picker';
+import { fakeFileStorage } from './fakes/fake-file-storage';
 import { fakeSecureStorage } from './fakes/fake-secure-storage';
 import { fakeSystemAppearance } from './fakes/fake-system-appearance';
+import { pushGateway } from './push-gateway';
 
 export const services: Services = {
   apiUrl: getDevelopmentApiUrl(window.location.hostname),
+  audioOutput: fakeAudioOutput,
   DateTimePicker: FakeDateTimePicker,
+  filePicker: fakeFilePicker,
+  fileStorage: fakeFileStorage,
+  pushGateway,
   secureStorage: fakeSecureStorage,
   systemAppearance: fakeSystemAppearance,
 };

@@ -1,6 +1,9 @@
 import { FakeDateTimePicker } from '@/dev/fakes/fake-date-time-picker';
+import { FakePushGateway } from '@/dev/fakes/fake-push-gateway';
 import type { SecureStorage } from '@/lib/device/secure-storage';
 import type { Services } from '@/lib/device/services';
+
+import { createFakeFileServices } from './fake-file-services';
 
 function createFakeSecureStorage(): SecureStorage {
   const values = new Map<string, string>();
@@ -15,7 +18,9 @@ function createFakeSecureStorage(): SecureStorage {
 export function createFakeServices(): Services {
   return {
     apiUrl: 'http://api.test',
+    ...createFakeFileServices(),
     DateTimePicker: FakeDateTimePicker,
+    pushGateway: new FakePushGateway(),
     secureStorage: createFakeSecureStorage(),
     systemAppearance: { applyPreference: jest.fn() },
   };

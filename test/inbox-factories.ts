@@ -12,6 +12,7 @@ export function buildContact(overrides: Partial<ContactResponse> = {}): ContactR
     id: randomUUID(),
     name: 'Anna Weber',
     phoneE164: '+31612345678',
+    address: null,
     isOptedOut: false,
     language: 'en',
     ...overrides,

@@ -15,10 +15,11 @@ import { ConversationHeader } from './header/conversation-header';
 import { ThreadSkeleton } from './thread/thread-skeleton';
 import { ThreadView } from './thread/thread-view';
 
-type ConversationScreenProps = StaticScreenProps<{ conversationId: string }>;
+/** With `messageId`, the thread opens at that message. */
+type ConversationScreenProps = StaticScreenProps<{ conversationId: string; messageId?: string }>;
 
 export function ConversationScreen({ route }: ConversationScreenProps) {
-  const { conversationId } = route.params;
+  const { conversationId, messageId } = route.params;
   const { t } = useTranslation();
   const conversation = useCachedConversation(conversationId);
   const loader = useStoreLoader(['conversation', conversationId], () =>
@@ -42,7 +43,7 @@ export function ConversationScreen({ route }: ConversationScreenProps) {
     <ScreenContainer key={conversationId} background="surface">
       <ConversationHeader conversation={conversation} />
       <ChipStrip conversation={conversation} />
-      <ThreadView conversation={conversation} />
+      <ThreadView key={messageId} conversation={conversation} focusedMessageId={messageId} />
       <Composer conversation={conversation} />
     </ScreenContainer>
   );

@@ -6,6 +6,8 @@ import type { InboxFolder } from '@/lib/api/generated';
 import type { InboxQuery } from '@/lib/inbox/folders';
 import { updateInboxQuery } from '@/lib/inbox/selection-store';
 
+import { CardStack } from './card-stack';
+
 const FOLDER_ICONS: Record<InboxFolder, IconName> = {
   new: 'inbox-outline',
   assignedToMe: 'account-check-outline',
@@ -23,7 +25,7 @@ export function EmptyFolderView({ query, newCount }: EmptyFolderViewProps) {
   if (query.numberId || query.labelId) {
     return (
       <EmptyView
-        icon="filter-outline"
+        icon={<CardStack icon="filter-outline" />}
         title={t('inbox.empty.title')}
         message={t('inbox.empty.filtered')}
         action={{
@@ -40,7 +42,7 @@ export function EmptyFolderView({ query, newCount }: EmptyFolderViewProps) {
   };
   return (
     <EmptyView
-      icon={FOLDER_ICONS[query.folder]}
+      icon={<CardStack icon={FOLDER_ICONS[query.folder]} />}
       title={t('inbox.empty.title')}
       message={t(`inbox.empty.${query.folder}`)}
       action={query.folder !== 'new' && newCount > 0 ? viewNewAction : undefined}

@@ -12,6 +12,7 @@ type FilterChipProps = {
   /** The text of the chip while no option is selected. Defaults to `clearTitle`. */
   placeholder?: string;
   icon?: IconName;
+  hasFieldShape?: boolean;
   options: Option<string>[];
   selectedId?: string;
   onSelect: (id: string | undefined) => void;
@@ -22,11 +23,10 @@ export function FilterChip({
   title,
   clearTitle,
   placeholder = clearTitle,
-  icon,
   options,
   selectedId,
   onSelect,
-  style,
+  ...chipProps
 }: FilterChipProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedTitle = options.find((option) => option.value === selectedId)?.title;
@@ -37,10 +37,9 @@ export function FilterChip({
         label={selectedTitle ?? placeholder}
         accessibilityLabel={`${title}: ${selectedTitle ?? clearTitle}`}
         variant={selectedTitle ? 'tonal' : 'outlined'}
-        icon={icon}
         hasDropdown
         onPress={() => setIsSheetVisible(true)}
-        style={style}
+        {...chipProps}
       />
       <OptionSheet<string | null>
         title={title}

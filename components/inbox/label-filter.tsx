@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { spacing, tones } from '@/constants/theme';
+import { tones } from '@/constants/theme';
 import { useDirectoryStore } from '@/lib/directory/directory-store';
 import { LABEL_TONES } from '@/lib/directory/label-tones';
 import { updateInboxQuery } from '@/lib/inbox/selection-store';
@@ -22,6 +22,7 @@ export function LabelFilter({ labelId }: LabelFilterProps) {
       clearTitle={t('inbox.filters.allLabels')}
       placeholder={t('inbox.filters.labels')}
       icon="tag-outline"
+      hasFieldShape
       options={labels.map(({ id, name, colour }) => ({
         value: id,
         title: name,
@@ -35,5 +36,5 @@ export function LabelFilter({ labelId }: LabelFilterProps) {
 }
 
 const styles = StyleSheet.create({
-  chip: { marginLeft: spacing.small, marginRight: spacing.regular, maxWidth: 140 },
+  chip: { maxWidth: 140 },
 });

@@ -1,15 +1,28 @@
+import { ATTACHMENT_ICONS } from '@/components/attachments/attachment-icons';
 import type { IconName } from '@/constants/icons';
 import type { ColorToken } from '@/constants/theme';
-import type { MessagePreview } from '@/lib/api/generated';
+import type { MessagePreview, MessageResponse } from '@/lib/api/generated';
 import { i18n } from '@/lib/i18n';
 
 type PreviewContent = { text: string; icon?: IconName; iconColor?: ColorToken };
 
 /** Summarise `message` in one line, according to its kind. */
-export function getPreviewContent(message: MessagePreview): PreviewContent {
+export function getPreviewContent(message: MessagePreview | MessageResponse): PreviewContent {
+  const fileKind =
+    ('attachment' in message ? message.attachment?.kind : message.attachmentKind) ?? 'document';
+  const bodyOrFileKind = message.body || i18n.t(`files.kinds.${fileKind}`);
+
   switch (message.kind) {
     case 'text':
       return { text: message.body };
+    case 'media':
+      return { text: bodyOrFileKind, icon: ATTACHMENT_ICONS[fileKind] };
+    case 'location':
+      return { text: message.body || i18n.t('thread.location'), icon: 'map-marker-outline' };
+    case 'contacts':
+      return { text: message.body || i18n.t('thread.contactCard'), icon: 'account-box-outline' };
+    case 'note':
+      return { text: bodyOrFileKind, icon: 'lock-outline', iconColor: 'onNoteContainer' };
     default:
       return { text: i18n.t('conversation.unsupported.title'), icon: 'message-question-outline' };
   }

@@ -32,7 +32,8 @@ export function RowPreview({ conversation }: RowPreviewProps) {
   const authorName = useColleagueName(message?.authorId);
 
   const content = message && getPreviewContent(message);
-  const status = message?.direction === 'out' ? message.status : undefined;
+  const isStoredNote = message?.kind === 'note' && !outboxItem;
+  const status = message?.direction === 'out' && !isStoredNote ? message.status : undefined;
   const isUnread = conversation.unreadCount > 0;
 
   function renderText() {

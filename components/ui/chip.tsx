@@ -34,6 +34,8 @@ type ChipProps = {
   iconColor?: ColorToken;
   leading?: ReactNode;
   hasDropdown?: boolean;
+  /** Gives the chip the height and corners of an adjacent field. */
+  hasFieldShape?: boolean;
   role?: Role;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -50,6 +52,7 @@ export function Chip({
   iconColor,
   leading,
   hasDropdown,
+  hasFieldShape,
   role = 'button',
   accessibilityLabel,
   style,
@@ -70,7 +73,13 @@ export function Chip({
       onPress={handlePress}
       style={({ pressed }) => [styles.target, pressed && styles.pressed, style]}
     >
-      <View style={[styles.pill, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
+      <View
+        style={[
+          styles.pill,
+          hasFieldShape && styles.field,
+          { backgroundColor: colors[fill], borderColor: colors[border] },
+        ]}
+      >
         {leading && <View style={styles.leading}>{leading}</View>}
         {icon && <Icon name={icon} size={16} color={iconColor ?? foreground} />}
         <AppText
@@ -106,6 +115,7 @@ const styles = StyleSheet.create({
     minHeight: 34,
     paddingHorizontal: spacing.medium,
   },
+  field: { borderRadius: radii.control, minHeight: sizes.touchTarget },
   leading: { marginLeft: -spacing.compact },
   label: { flexShrink: 1 },
 });

@@ -1,9 +1,16 @@
+import type { ReactElement } from 'react';
+
 import type { IconName } from '@/constants/icons';
 
 import { Button, type ButtonProps } from './button';
 import { StateView } from './state-view';
 
-type EmptyViewProps = { icon: IconName; title: string; message: string; action?: ButtonProps };
+type EmptyViewProps = {
+  icon: IconName | ReactElement;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+};
 
 export function EmptyView({ action, ...content }: EmptyViewProps) {
   return (

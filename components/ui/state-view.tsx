@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
@@ -8,7 +8,8 @@ import { AppText } from './app-text';
 import { IconTile } from './icon-tile';
 
 type StateViewProps = {
-  icon: IconName;
+  /** An icon, which is shown in a tile, or an illustration. */
+  icon: IconName | ReactElement;
   tone?: Tone;
   title: string;
   message?: string;
@@ -20,7 +21,7 @@ type StateViewProps = {
 export function StateView({ icon, tone, title, message, children }: StateViewProps) {
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={64} />
+      {typeof icon === 'string' ? <IconTile icon={icon} tone={tone} size={64} /> : icon}
       <View style={styles.group}>
         <AppText role="heading" variant="titleLarge" isCentered>
           {title}

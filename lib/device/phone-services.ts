@@ -1,4 +1,8 @@
+import { phoneAudioOutput } from './phone-audio-output';
 import { PhoneDateTimePicker } from './phone-date-time-picker';
+import { phoneFilePicker } from './phone-file-picker';
+import { phoneFileStorage } from './phone-file-storage';
+import { phonePushGateway } from './phone-push-gateway';
 import { phoneSecureStorage } from './phone-secure-storage';
 import { phoneSystemAppearance } from './phone-system-appearance';
 import type { Services } from './services';
@@ -6,7 +10,11 @@ import type { Services } from './services';
 export function createPhoneServices(apiUrl: string): Services {
   return {
     apiUrl: apiUrl.replace(/\/$/, ''),
+    audioOutput: phoneAudioOutput,
     DateTimePicker: PhoneDateTimePicker,
+    filePicker: phoneFilePicker,
+    fileStorage: phoneFileStorage,
+    pushGateway: phonePushGateway,
     secureStorage: phoneSecureStorage,
     systemAppearance: phoneSystemAppearance,
   };

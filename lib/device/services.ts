@@ -1,4 +1,8 @@
+import type { AudioOutput } from './audio-output';
 import type { DateTimePicker } from './date-time-picker';
+import type { FilePicker } from './file-picker';
+import type { FileStorage } from './file-storage';
+import type { PushGateway } from './push-gateway';
 import type { SecureStorage } from './secure-storage';
 import type { SystemAppearance } from './system-appearance';
 
@@ -6,7 +10,11 @@ import type { SystemAppearance } from './system-appearance';
 export type Services = {
   /** The base URL of the API, without a trailing slash. */
   apiUrl: string;
+  audioOutput: AudioOutput;
   DateTimePicker: DateTimePicker;
+  filePicker: FilePicker;
+  fileStorage: FileStorage;
+  pushGateway: PushGateway;
   secureStorage: SecureStorage;
   systemAppearance: SystemAppearance;
 };

@@ -6,6 +6,7 @@ import {
   listFeaturesOptions,
   listFeaturesQueryKey,
   listLabelsOptions,
+  listLabelsQueryKey,
   listNumbersOptions,
   listNumbersQueryKey,
   listUsersOptions,
@@ -39,6 +40,7 @@ export function startDirectorySync(): () => void {
     }),
     invalidateOnEvents(['feature.updated'], listFeaturesQueryKey()),
     invalidateOnEvents(['hours.updated'], getOrganisationQueryKey()),
+    invalidateOnEvents(['label.updated', 'label.deleted'], listLabelsQueryKey()),
     invalidateOnEvents(['number.updated'], listNumbersQueryKey()),
     invalidateOnEvents(['user.updated'], listUsersQueryKey()),
   ];

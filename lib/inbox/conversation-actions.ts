@@ -1,8 +1,13 @@
 import {
+  addConversationLabel,
   assignConversation,
+  followConversation,
   getConversation,
   markConversationRead,
+  markConversationUnread,
+  removeConversationLabel,
   setConversationStatus,
+  unfollowConversation,
   type ConversationStatusRequest,
 } from '@/lib/api/generated';
 
@@ -34,5 +39,30 @@ export async function updateStatus(
 
 export async function clearUnreadCount(conversationId: string): Promise<void> {
   const { data } = await markConversationRead({ path: { conversation_id: conversationId } });
+  storeConversation(data);
+}
+
+export async function markAsUnread(conversationId: string): Promise<void> {
+  const { data } = await markConversationUnread({ path: { conversation_id: conversationId } });
+  storeConversation(data);
+}
+
+export async function updateFollowing(conversationId: string, isFollowing: boolean): Promise<void> {
+  const path = { conversation_id: conversationId };
+  const { data } = await (isFollowing
+    ? followConversation({ path })
+    : unfollowConversation({ path }));
+  storeConversation(data);
+}
+
+export async function updateConversationLabel(
+  conversationId: string,
+  labelId: string,
+  isApplied: boolean,
+): Promise<void> {
+  const path = { conversation_id: conversationId, label_id: labelId };
+  const { data } = await (isApplied
+    ? addConversationLabel({ path })
+    : removeConversationLabel({ path }));
   storeConversation(data);
 }

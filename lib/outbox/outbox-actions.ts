@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { LocalFile } from '@/lib/device/file-storage';
+import { getServices } from '@/lib/device/services';
 import { getSessionUser } from '@/lib/session/session-store';
-import { getDraftText, setDraftText } from '@/lib/threads/draft-store';
+import { getDraftKey, getDraftText, setDraftText } from '@/lib/threads/draft-store';
 
 import {
   removeOutboxItem,
@@ -12,30 +14,47 @@ import {
 } from './outbox-store';
 import { flushOutbox } from './sender';
 
+async function storeItem(fields: Omit<OutboxItem, 'authorId' | 'createdAt'>): Promise<void> {
+  const authorId = getSessionUser()?.id;
+  if (!authorId)
+    throw new Error(`No user is signed in to write to conversationId=${fields.conversationId}`);
+  const item = { ...fields, authorId, createdAt: new Date().toISOString() };
+  const storageWrite = useOutboxStore.setState(({ items }) => ({ items: [...items, item] }));
+  // If the storage is full, the item is still sent from memory.
+  await Promise.allSettled([storageWrite]);
+}
+
 /** Show `content` in the thread synchronously, write it to storage, and then send it. */
 export async function enqueueMessage(
   conversationId: string,
   content: OutboxContent,
 ): Promise<void> {
-  const authorId = getSessionUser()?.id;
-  if (!authorId)
-    throw new Error(`No user is signed in to write to conversationId=${conversationId}`);
-  const createdAt = new Date().toISOString();
-  const item = { id: randomUUID(), conversationId, authorId, createdAt, content };
-  const storageWrite = useOutboxStore.setState(({ items }) => ({ items: [...items, item] }));
-  // If the storage is full, the item is still sent from memory.
-  await Promise.allSettled([storageWrite]);
+  await storeItem({ id: randomUUID(), conversationId, content });
   await flushOutbox();
 }
 
+/** Queue `content` with a copy of the file. Resolves once both are stored, before they are sent. */
+export async function enqueueFile(
+  conversationId: string,
+  content: OutboxContent,
+  { uri, ...file }: LocalFile,
+): Promise<void> {
+  const id = randomUUID();
+  await getServices().fileStorage.retainFile(id, uri);
+  await storeItem({ id, conversationId, content, file });
+  void flushOutbox();
+}
+
 export function retryOutboxItem(itemId: string): Promise<void> {
-  updateOutboxItem(itemId, { errorCode: undefined });
+  // The server deletes an upload that no message has used, so the file is uploaded again.
+  updateOutboxItem(itemId, { errorCode: undefined, attachmentId: undefined });
   return flushOutbox();
 }
 
 /** Take a refused item out of the outbox, and append its text to the conversation's draft. */
 export function moveItemToDraft({ id, conversationId, content }: OutboxItem): void {
-  const paragraphs = [getDraftText(conversationId), content.body].filter(Boolean);
-  setDraftText(conversationId, paragraphs.join('\n'));
+  const draftKey = getDraftKey(conversationId, content.kind === 'note' ? 'note' : 'message');
+  const paragraphs = [getDraftText(draftKey), content.body].filter(Boolean);
+  setDraftText(draftKey, paragraphs.join('\n'));
   removeOutboxItem(id);
 }

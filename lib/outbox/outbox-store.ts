@@ -4,14 +4,15 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { ApiErrorCode } from '@/lib/api/api-error';
 import type { CreateMessageData } from '@/lib/api/generated';
+import type { LocalFile } from '@/lib/device/file-storage';
 import { subscribeToSessionEnd } from '@/lib/session/session-store';
 
 export type MessageRequest = CreateMessageData['body'];
 
-type WithoutId<Request> = Request extends unknown ? Omit<Request, 'id'> : never;
+type WithoutIds<Request> = Request extends unknown ? Omit<Request, 'id' | 'attachmentId'> : never;
 
 /** What the user composed. prepareRequest turns it into a MessageRequest. */
-export type OutboxContent = WithoutId<MessageRequest>;
+export type OutboxContent = WithoutIds<Exclude<MessageRequest, { kind: 'template' }>>;
 
 export type OutboxItem = {
   /** Becomes the id of the message, which makes repeated requests idempotent. */
@@ -20,6 +21,10 @@ export type OutboxItem = {
   authorId: string;
   createdAt: string;
   content: OutboxContent;
+  /** Describes the file that FileStorage retains under `id`. */
+  file?: Omit<LocalFile, 'uri'>;
+  /** Set once `file` has been uploaded. */
+  attachmentId?: string;
   /** Set when the server refused the item. It is then sent again only if the user retries it. */
   errorCode?: ApiErrorCode;
 };

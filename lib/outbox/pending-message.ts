@@ -1,8 +1,22 @@
-import type { MessageResponse } from '@/lib/api/generated';
+import type { AttachmentResponse, MessageResponse } from '@/lib/api/generated';
+import { getUploadKind } from '@/lib/files/limits';
 
 import type { OutboxItem } from './outbox-store';
 
 const messagesByItem = new WeakMap<OutboxItem, MessageResponse>();
+
+function buildPendingAttachment({ id, file }: OutboxItem): AttachmentResponse | null {
+  if (!file) return null;
+  const { name: filename, ...details } = file;
+  return {
+    ...details,
+    id,
+    filename,
+    kind: getUploadKind(file),
+    durationSeconds: null,
+    status: 'ready',
+  };
+}
 
 function buildPendingMessage(item: OutboxItem): MessageResponse {
   return {
@@ -11,7 +25,7 @@ function buildPendingMessage(item: OutboxItem): MessageResponse {
     direction: 'out',
     kind: item.content.kind,
     body: item.content.body ?? '',
-    attachment: null,
+    attachment: buildPendingAttachment(item),
     location: null,
     contactCards: null,
     activity: null,
@@ -19,7 +33,7 @@ function buildPendingMessage(item: OutboxItem): MessageResponse {
     quote: null,
     broadcastId: null,
     quotedMessage: null,
-    mentionedUserIds: null,
+    mentionedUserIds: item.content.kind === 'note' ? (item.content.mentionedUserIds ?? []) : null,
     reaction: null,
     bodyOriginal: null,
     langOriginal: null,

@@ -1,3 +1,4 @@
+import { uploadOutboxFile } from './outbox-files';
 import type { MessageRequest, OutboxItem } from './outbox-store';
 
 /**
@@ -6,5 +7,9 @@ import type { MessageRequest, OutboxItem } from './outbox-store';
  * item queued, and any other error marks it as refused.
  */
 export async function prepareRequest(item: OutboxItem): Promise<MessageRequest> {
-  return { ...item.content, id: item.id };
+  const { id, content, file } = item;
+  if (content.kind === 'media' || (content.kind === 'note' && file)) {
+    return { ...content, id, attachmentId: await uploadOutboxFile(item) };
+  }
+  return { ...content, id };
 }

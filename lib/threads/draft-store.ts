@@ -6,7 +6,9 @@ import { subscribeToSessionEnd } from '@/lib/session/session-store';
 
 const MAX_DRAFT_COUNT = 100;
 
-type Draft = { conversationId: string; text: string };
+export type ComposerMode = 'message' | 'note';
+
+type Draft = { draftKey: string; text: string };
 
 /** `drafts` holds the most recently edited one first. */
 type DraftState = { drafts: Draft[] };
@@ -19,23 +21,31 @@ export const useDraftStore = create<DraftState>()(
   }),
 );
 
-function selectDraftText({ drafts }: DraftState, conversationId: string): string {
-  return drafts.find((draft) => draft.conversationId === conversationId)?.text ?? '';
+/** Each mode has its own draft, so that changing the mode never turns a note into a message. */
+export function getDraftKey(conversationId: string, mode: ComposerMode): string {
+  return mode === 'note' ? `${conversationId}/note` : conversationId;
 }
 
-export function getDraftText(conversationId: string): string {
-  return selectDraftText(useDraftStore.getState(), conversationId);
+export function getInitialComposerMode(conversationId: string): ComposerMode {
+  const hasDraft = (mode: ComposerMode) => getDraftText(getDraftKey(conversationId, mode)) !== '';
+  return hasDraft('note') && !hasDraft('message') ? 'note' : 'message';
 }
 
-export function useDraftText(conversationId: string): string {
-  return useDraftStore((state) => selectDraftText(state, conversationId));
+function selectDraftText({ drafts }: DraftState, draftKey: string): string {
+  return drafts.find((draft) => draft.draftKey === draftKey)?.text ?? '';
 }
 
-export function setDraftText(conversationId: string, text: string): void {
-  const drafts = useDraftStore
-    .getState()
-    .drafts.filter((draft) => draft.conversationId !== conversationId);
-  if (text) drafts.unshift({ conversationId, text });
+export function getDraftText(draftKey: string): string {
+  return selectDraftText(useDraftStore.getState(), draftKey);
+}
+
+export function useDraftText(draftKey: string): string {
+  return useDraftStore((state) => selectDraftText(state, draftKey));
+}
+
+export function setDraftText(draftKey: string, text: string): void {
+  const drafts = useDraftStore.getState().drafts.filter((draft) => draft.draftKey !== draftKey);
+  if (text) drafts.unshift({ draftKey, text });
   useDraftStore.setState({ drafts: drafts.slice(0, MAX_DRAFT_COUNT) });
 }
 

@@ -29,4 +29,5 @@ export function storeMessage(message: MessageResponse): void {
 registerCache('threads', useThreadStore, getThreadSnapshot);
 subscribeToEvent('message.new', ({ data }) => storeMessage(data));
 subscribeToEvent('message.status', ({ data }) => storeMessage(data));
+subscribeToEvent('message.updated', ({ data }) => storeMessage(data));
 subscribeToEvent('sync.reset', () => useThreadStore.setState({}, true));

@@ -1,10 +1,16 @@
 export { auth } from './auth';
 export { common } from './common';
+export { contacts } from './contacts';
 export { conversation } from './conversation';
 export { errors } from './errors';
 export { features } from './features';
+export { files } from './files';
 export { hours } from './hours';
 export { inbox } from './inbox';
+export { labels } from './labels';
 export { mfa } from './mfa';
 export { more } from './more';
+export { notifications } from './notifications';
 export { onCall } from './on-call';
+export { search } from './search';
+export { thread } from './thread';

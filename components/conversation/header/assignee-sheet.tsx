@@ -12,9 +12,10 @@ type AssigneeSheetProps = {
   conversation: ConversationResponse;
   isVisible: boolean;
   onDismiss: () => void;
+  onAssigned?: (previous: ConversationResponse, assigneeId: string | null) => void;
 };
 
-export function AssigneeSheet({ conversation, ...sheetProps }: AssigneeSheetProps) {
+export function AssigneeSheet({ conversation, onAssigned, ...sheetProps }: AssigneeSheetProps) {
   const { t } = useTranslation();
   const sessionUser = useSessionUser();
   const users = useDirectoryStore((state) => state.users);
@@ -35,7 +36,12 @@ export function AssigneeSheet({ conversation, ...sheetProps }: AssigneeSheetProp
       title={t('conversation.assignTitle')}
       options={options}
       selectedValue={conversation.assigneeId}
-      onSelect={(assigneeId) => updateAssignee(conversation.id, assigneeId).catch(showErrorToast)}
+      onSelect={(assigneeId) =>
+        updateAssignee(conversation.id, assigneeId).then(
+          () => onAssigned?.(conversation, assigneeId),
+          showErrorToast,
+        )
+      }
     />
   );
 }

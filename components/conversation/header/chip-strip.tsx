@@ -4,6 +4,8 @@ import { spacing } from '@/constants/theme';
 import type { ConversationResponse } from '@/lib/api/generated';
 
 import { AssigneeChip } from './assignee-chip';
+import { FollowChip } from './follow-chip';
+import { LabelsChip } from './labels-chip';
 import { StatusChip } from './status-chip';
 
 type ChipStripProps = { conversation: ConversationResponse };
@@ -18,6 +20,8 @@ export function ChipStrip({ conversation }: ChipStripProps) {
         contentContainerStyle={styles.content}
       >
         <AssigneeChip conversation={conversation} />
+        <FollowChip conversation={conversation} />
+        <LabelsChip conversation={conversation} />
         <StatusChip conversation={conversation} />
       </ScrollView>
     </View>

@@ -6,11 +6,14 @@ import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { spacing } from '@/constants/theme';
+import { Touchable } from '@/components/ui/touchable';
+import { radii, sizes, spacing } from '@/constants/theme';
 import type { ConversationResponse } from '@/lib/api/generated';
 import { useBusinessNumber } from '@/lib/directory/directory-store';
 import { formatContactName, formatNumberName } from '@/lib/directory/display-names';
 import { formatLanguageName } from '@/lib/format/languages';
+
+import { OverflowMenu } from './overflow-menu';
 
 type ConversationHeaderProps = { conversation: ConversationResponse };
 
@@ -29,23 +32,30 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps) {
         accessibilityLabel={t('common.back')}
         onPress={() => navigation.goBack()}
       />
-      <Avatar personId={contact.id} name={contact.name} size={36} />
-      <View style={styles.titles}>
-        <AppText role="heading" variant="titleLarge" numberOfLines={1}>
-          {formatContactName(contact)}
-        </AppText>
-        <View style={styles.subtitle}>
-          <Icon name="whatsapp" size={14} color="success" />
-          <AppText
-            variant="labelMedium"
-            color="onSurfaceSubtle"
-            numberOfLines={1}
-            style={styles.details}
-          >
-            {details.filter(Boolean).join(' · ')}
+      <Touchable
+        accessibilityHint={t('contacts.title')}
+        onPress={() => navigation.navigate('Contact', { conversationId: conversation.id })}
+        style={styles.contact}
+      >
+        <Avatar personId={contact.id} name={contact.name} size={36} />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="titleLarge" numberOfLines={1}>
+            {formatContactName(contact)}
           </AppText>
+          <View style={styles.subtitle}>
+            <Icon name="whatsapp" size={14} color="success" />
+            <AppText
+              variant="labelMedium"
+              color="onSurfaceSubtle"
+              numberOfLines={1}
+              style={styles.details}
+            >
+              {details.filter(Boolean).join(' · ')}
+            </AppText>
+          </View>
         </View>
-      </View>
+      </Touchable>
+      <OverflowMenu conversation={conversation} />
     </View>
   );
 }
@@ -57,6 +67,13 @@ const styles = StyleSheet.create({
     gap: spacing.xxsmall,
     minHeight: 52,
     paddingHorizontal: spacing.xsmall,
+  },
+  contact: {
+    alignItems: 'center',
+    borderRadius: radii.small,
+    flex: 1,
+    flexDirection: 'row',
+    minHeight: sizes.touchTarget,
   },
   titles: { flex: 1, paddingHorizontal: spacing.small },
   subtitle: { alignItems: 'center', flexDirection: 'row', gap: spacing.xsmall },

@@ -1,5 +1,10 @@
 import type { MessageResponse } from '@/lib/api/generated';
 
+import { ActivityLine } from './activity-line';
+import { ContactsMessage } from './contacts-message';
+import { LocationMessage } from './location-message';
+import { MediaMessage } from './media-message';
+import { NoteMessage } from './note-message';
 import { TextMessage } from './text-message';
 import { UnsupportedMessage } from './unsupported-message';
 
@@ -9,6 +14,16 @@ export function MessageContent({ message }: MessageContentProps) {
   switch (message.kind) {
     case 'text':
       return <TextMessage message={message} />;
+    case 'media':
+      return <MediaMessage message={message} />;
+    case 'location':
+      return <LocationMessage message={message} />;
+    case 'contacts':
+      return <ContactsMessage message={message} />;
+    case 'note':
+      return <NoteMessage message={message} />;
+    case 'activity':
+      return <ActivityLine message={message} />;
     default:
       return <UnsupportedMessage message={message} />;
   }

@@ -29,12 +29,14 @@ export function RefusedItemActions({ item }: RefusedItemActionsProps) {
         label={t('common.discard.confirm')}
         onPress={discardItem}
       />
-      <Button
-        variant="text"
-        color="onSurfaceVariant"
-        label={t('common.edit')}
-        onPress={() => moveItemToDraft(item)}
-      />
+      {!item.file && (
+        <Button
+          variant="text"
+          color="onSurfaceVariant"
+          label={t('common.edit')}
+          onPress={() => moveItemToDraft(item)}
+        />
+      )}
     </>
   );
 }

@@ -1,16 +1,15 @@
-import { AppText } from '@/components/ui/app-text';
 import type { MessageResponse } from '@/lib/api/generated';
 
 import { Bubble } from './bubble';
 import { BubbleFooter } from './bubble-footer';
-import { getBubblePalette } from './bubble-palette';
+import { MessageText } from './message-text';
 
 type TextMessageProps = { message: MessageResponse };
 
 export function TextMessage({ message }: TextMessageProps) {
   return (
     <Bubble message={message}>
-      <AppText color={getBubblePalette(message).text}>{message.body}</AppText>
+      <MessageText message={message} />
       <BubbleFooter message={message} />
     </Bubble>
   );

@@ -16,13 +16,17 @@ import { useThreadScroll } from './use-thread-scroll';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
-type MessageListProps = { messages: MessageResponse[]; olderPageLoader?: StoreLoader };
+type MessageListProps = {
+  messages: MessageResponse[];
+  focusedMessageId?: string;
+  olderPageLoader?: StoreLoader;
+};
 
-export function MessageList({ messages, olderPageLoader }: MessageListProps) {
+export function MessageList({ messages, focusedMessageId, olderPageLoader }: MessageListProps) {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const { listRef, isScrolledUp, handleScroll, handleLayout, scrollToLatest } =
-    useThreadScroll(messages);
+  const { listRef, isScrolledUp, handleLoad, handleScroll, handleLayout, scrollToLatest } =
+    useThreadScroll(messages, focusedMessageId);
 
   function getDayHeading({ createdAt }: MessageResponse, index: number) {
     const previousMessage = messages[index - 1];
@@ -39,7 +43,11 @@ export function MessageList({ messages, olderPageLoader }: MessageListProps) {
         keyExtractor={(message) => message.id}
         getItemType={(message) => message.kind}
         renderItem={({ item, index }) => (
-          <MessageRow message={item} dayHeading={getDayHeading(item, index)} />
+          <MessageRow
+            message={item}
+            dayHeading={getDayHeading(item, index)}
+            isHighlighted={item.id === focusedMessageId}
+          />
         )}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={
@@ -49,6 +57,7 @@ export function MessageList({ messages, olderPageLoader }: MessageListProps) {
         }
         onStartReached={olderPageLoader?.reload}
         onStartReachedThreshold={0.5}
+        onLoad={handleLoad}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
       />

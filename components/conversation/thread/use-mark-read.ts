@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useIsAppActive } from '@/hooks/use-is-app-active';
 import { useSessionUser } from '@/hooks/use-session-user';
 import type { ConversationResponse } from '@/lib/api/generated';
+import { getServices } from '@/lib/device/services';
 import { clearUnreadCount } from '@/lib/inbox/conversation-actions';
 import { useConnectionStore } from '@/lib/realtime/connection-store';
 
@@ -21,4 +22,8 @@ export function useMarkRead(conversation: ConversationResponse, isThreadLoaded: 
     // After a failure the conversation stays unread until the next message or reconnect.
     if (shouldMarkRead) clearUnreadCount(id).catch(() => undefined);
   }, [id, shouldMarkRead, lastActivityAt, connectionStatus]);
+
+  useEffect(() => {
+    if (isFocused && isAppActive) void getServices().pushGateway.dismissNotifications(id);
+  }, [id, isFocused, isAppActive]);
 }

@@ -8,7 +8,7 @@ import { useOutboxItem } from '@/lib/outbox/outbox-store';
 const SCROLLED_UP_DISTANCE = 200;
 
 /** Keep the latest message visible when the user sends one or the keyboard resizes the list. */
-export function useThreadScroll(messages: MessageResponse[]) {
+export function useThreadScroll(messages: MessageResponse[], focusedMessageId?: string) {
   const listRef = useRef<FlashListRef<MessageResponse>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const lastOutboxItemId = useOutboxItem(messages.at(-1)?.id ?? '')?.id;
@@ -16,6 +16,12 @@ export function useThreadScroll(messages: MessageResponse[]) {
   useEffect(() => {
     if (lastOutboxItemId) listRef.current?.scrollToEnd({ animated: true });
   }, [lastOutboxItemId]);
+
+  function handleLoad() {
+    const index = messages.findIndex(({ id }) => id === focusedMessageId);
+    if (index >= 0)
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
@@ -31,5 +37,5 @@ export function useThreadScroll(messages: MessageResponse[]) {
     listRef.current?.scrollToEnd({ animated: true });
   }
 
-  return { listRef, isScrolledUp, handleScroll, handleLayout, scrollToLatest };
+  return { listRef, isScrolledUp, handleLoad, handleScroll, handleLayout, scrollToLatest };
 }

@@ -1,0 +1,56 @@
+import type { DeviceTokenKind } from '@/lib/api/generated';
+import type { PushGateway, PushNotification, PushPermission } from '@/lib/device/push-gateway';
+import { useInboxStore } from '@/lib/inbox/inbox-store';
+
+type NotificationHandler = (notification: PushNotification) => void;
+
+/** Keeps registrations in memory, and fires canned notifications on request. */
+export class FakePushGateway implements PushGateway {
+  permission: PushPermission = 'undetermined';
+  registeredTokens = new Map<DeviceTokenKind, string>();
+  private handlers = new Set<NotificationHandler>();
+  private launchNotification?: PushNotification;
+
+  /** Simulate a tap on a notification of `conversationId`, by default the first cached one. */
+  tapNotification(conversationId = Object.keys(useInboxStore.getState().conversationsById)[0]) {
+    this.fireNotification({ action: 'opened', data: { conversationId } });
+  }
+
+  /** Without a subscriber, `notification` is kept as the one that launched the app. */
+  fireNotification(notification: PushNotification) {
+    if (this.handlers.size === 0) this.launchNotification = notification;
+    this.handlers.forEach((handler) => handler(notification));
+  }
+
+  async getPermission() {
+    return this.permission;
+  }
+
+  async requestPermission() {
+    if (this.permission === 'undetermined') this.permission = 'granted';
+    return this.permission;
+  }
+
+  onToken(handler: (token: string, kind: DeviceTokenKind) => void) {
+    handler('fake-alert-token', 'alert');
+    return () => undefined;
+  }
+
+  async register(token: string, kind: DeviceTokenKind) {
+    this.registeredTokens.set(kind, token);
+  }
+
+  async unregister() {
+    this.registeredTokens.clear();
+  }
+
+  onNotification(handler: NotificationHandler) {
+    this.handlers.add(handler);
+    if (this.launchNotification) handler(this.launchNotification);
+    this.launchNotification = undefined;
+    return () => void this.handlers.delete(handler);
+  }
+
+  /** The fake displays no notification. */
+  async dismissNotifications() {}
+}

@@ -1,0 +1,31 @@
+export const labels = {
+  title: 'Labels',
+  chip: 'Label',
+  create: 'New label',
+  edit: 'Edit label',
+  manage: 'Manage labels',
+  name: 'Name',
+  namePlaceholder: 'For example: Urgent',
+  nameTooLong: 'Use at most {{maxLength}} characters',
+  colour: 'Colour',
+  colours: {
+    blue: 'Blue',
+    green: 'Green',
+    orange: 'Orange',
+    red: 'Red',
+    teal: 'Teal',
+    grey: 'Grey',
+  },
+  loadFailed: 'Couldn’t load the labels',
+  saveFailed: 'Couldn’t save this label',
+  empty: {
+    title: 'No labels yet',
+    message: 'Labels group conversations, so that you can filter the inbox or send a broadcast.',
+  },
+  delete: {
+    action: 'Delete label',
+    title: 'Delete “{{name}}”?',
+    message: 'It disappears from every conversation, for the whole team. The conversations stay.',
+    done: 'Label deleted',
+  },
+};

@@ -1,0 +1,5 @@
+export const notifications = {
+  title: 'Notifications',
+  offHint: 'Turn them on to hear about messages and mentions',
+  channel: 'Messages and mentions',
+};
