@@ -35,6 +35,8 @@ function buildPendingMessage(item: OutboxItem): MessageResponse {
     quotedMessage: null,
     mentionedUserIds: item.content.kind === 'note' ? (item.content.mentionedUserIds ?? []) : null,
     reaction: null,
+    sources: null,
+    translations: null,
     bodyOriginal: null,
     langOriginal: null,
     authorType: 'user',

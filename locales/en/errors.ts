@@ -59,4 +59,10 @@ export const errors = {
   quote_price_missing: 'Enter a price for every line first.',
   quote_changed: 'The quote changed in the meantime. Check the preview and send it again.',
   company_details_missing: 'A quote can’t be sent without company details.',
+
+  language_model_not_configured: 'AI and translation aren’t set up on your firm’s server.',
+  translation_failed: 'This couldn’t be translated.',
+  quote_draft_failed: 'The AI couldn’t draft a quote. Try again, or start with a blank one.',
+  callback_in_past: 'Choose a time in the future.',
+  callback_already_booked: 'This conversation already has a callback.',
 } satisfies Record<ApiErrorCode, string>;

@@ -60,5 +60,10 @@ export const errors: typeof english = {
   quote_already_sent: 'Deze offerte is verstuurd. Dupliceer de offerte om iets te wijzigen.',
   quote_price_missing: 'Vul eerst bij elke regel een prijs in.',
   quote_changed: 'De offerte is intussen gewijzigd. Controleer het voorbeeld en verstuur opnieuw.',
+  language_model_not_configured: 'AI en vertalen zijn niet ingesteld op de server van je bedrijf.',
+  translation_failed: 'Dit kon niet worden vertaald.',
+  quote_draft_failed: 'De AI kon geen offerte opstellen. Probeer het opnieuw of begin zelf.',
+  callback_in_past: 'Kies een tijdstip in de toekomst.',
+  callback_already_booked: 'Dit gesprek heeft al een terugbelafspraak.',
   company_details_missing: 'Zonder bedrijfsgegevens kun je geen offerte versturen.',
 };

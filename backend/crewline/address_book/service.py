@@ -31,6 +31,7 @@ async def update_contact(
         contact.address = request.address or None
     if request.language is not None:
         contact.language = request.language
+        contact.is_language_set_by_staff = True
     if request.is_opted_out is not None:
         contact.is_opted_out = request.is_opted_out
     await record_contact_update(session, contact)

@@ -19,6 +19,7 @@ class Contact(Base):
     is_name_set_by_staff: Mapped[bool] = mapped_column(default=False)
     address: Mapped[str | None]
     language: Mapped[str]
+    is_language_set_by_staff: Mapped[bool] = mapped_column(default=False, server_default="false")
     # Broadcasts skip the contact while this is set.
     is_opted_out: Mapped[bool] = mapped_column(default=False, server_default="false")
     created_at: Mapped[CreatedAt]

@@ -46,6 +46,7 @@ class MessagePreview(ResponseModel):
     direction: MessageDirection
     kind: MessageKind
     body: str
+    translations: dict[str, str] | None = None
     author_type: AuthorType
     author_id: UUID | None
     status: MessageStatus

@@ -67,6 +67,13 @@ class ErrorCode(StrEnum):
     QUOTE_CHANGED = auto()
     COMPANY_DETAILS_MISSING = auto()
 
+    # Translation, the assistant and callbacks
+    LANGUAGE_MODEL_NOT_CONFIGURED = auto()
+    TRANSLATION_FAILED = auto()
+    QUOTE_DRAFT_FAILED = auto()
+    CALLBACK_IN_PAST = auto()
+    CALLBACK_ALREADY_BOOKED = auto()
+
 
 class DomainError(Exception):
     status: ClassVar[HTTPStatus]

@@ -41,6 +41,10 @@ class Settings(BaseSettings):
     android_certificate_fingerprints: Sha256Fingerprints = Field([], validate_default=False)
     push_relay_url: BaseUrl | None = None
 
+    language_model_url: BaseUrl | None = None
+    language_model_name: str = "default"
+    language_model_api_key: SecretStr | None = None
+
     @property
     def public_host(self) -> str:
         return urlsplit(self.public_url).hostname or ""

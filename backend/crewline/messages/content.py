@@ -45,3 +45,9 @@ class QuoteSummary(ResponseModel):
     number: str
     total: Decimal
     currency: str
+
+
+class SourceReference(ResponseModel):
+    # The knowledge source, or None for the opening hours and company details.
+    id: UUID | None
+    title: str

@@ -3,6 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, func, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewline.attachments.models import AttachmentKind
@@ -21,6 +22,7 @@ from crewline.messages.content import (
     ContactCard,
     QuoteSummary,
     SharedLocation,
+    SourceReference,
     TemplateUsage,
 )
 
@@ -63,6 +65,8 @@ class Message(Base):
     body: Mapped[str]
     body_original: Mapped[str | None]
     lang_original: Mapped[str | None]
+    # The body in the team's other languages, for a message that no colleague wrote.
+    translations: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
     author_type: Mapped[AuthorType]
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     provider_message_id: Mapped[str | None]
@@ -84,6 +88,9 @@ class Message(Base):
     broadcast_id: Mapped[UUID | None]
     quoted_message: Mapped[MessagePreview | None] = mapped_column(PydanticJson(MessagePreview))
     mentioned_user_ids: Mapped[list[UUID] | None]
+    sources: Mapped[list[SourceReference] | None] = mapped_column(
+        PydanticJson(list[SourceReference])
+    )
     # The customer's emoji on this message.
     reaction: Mapped[str | None]
     reacted_at: Mapped[datetime | None]

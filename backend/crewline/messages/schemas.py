@@ -19,6 +19,7 @@ from crewline.messages.content import (
     ContactCard,
     QuoteSummary,
     SharedLocation,
+    SourceReference,
     TemplateUsage,
 )
 from crewline.messages.models import DeliveryErrorCode
@@ -95,6 +96,7 @@ class MessageResponse(ResponseModel):
     body: str
     body_original: str | None
     lang_original: str | None
+    translations: dict[str, str] | None
     author_type: AuthorType
     author_id: UUID | None
     provider_message_id: str | None
@@ -113,6 +115,7 @@ class MessageResponse(ResponseModel):
     quoted_message: MessagePreview | None
     mentioned_user_ids: list[UUID] | None
     reaction: str | None
+    sources: list[SourceReference] | None
 
 
 class MentionResponse(ResponseModel):

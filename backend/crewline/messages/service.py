@@ -20,7 +20,11 @@ PREVIEW_LENGTH = 120
 
 def build_preview(message: Message) -> MessagePreview:
     preview = MessagePreview.model_validate(message)
-    preview.body = " ".join(preview.body.split())[:PREVIEW_LENGTH]
+    preview.body = _shorten_text(preview.body)
+    if preview.translations:
+        preview.translations = {
+            language: _shorten_text(text) for language, text in preview.translations.items()
+        }
     return preview
 
 
@@ -95,3 +99,7 @@ def _refresh_preview(session: AsyncSession, conversation: Conversation, message:
     if (preview := build_preview(message)) != conversation.last_message:
         conversation.last_message = preview
         record_conversation_update(session, conversation)
+
+
+def _shorten_text(text: str) -> str:
+    return " ".join(text.split())[:PREVIEW_LENGTH]

@@ -5,14 +5,20 @@ from dataclasses import dataclass
 import httpx
 
 from crewline.core.settings import Settings
+from crewline.providers.language_model import ChatCompletionsClient, LanguageModel
 from crewline.providers.mail import SmtpMailer
+from crewline.providers.public_web import PublicWebClient
 from crewline.providers.push.relay import PushRelay
+from crewline.providers.translator import LanguageModelTranslator, Translator
 from crewline.providers.whatsapp.client import WhatsAppClient
 
 
 @dataclass(frozen=True, kw_only=True)
 class Providers:
     whatsapp: WhatsAppClient
+    public_web: PublicWebClient
+    language_model: LanguageModel | None
+    translator: Translator | None
     mailer: SmtpMailer | None
     push_relay: PushRelay | None
 
@@ -20,7 +26,13 @@ class Providers:
 def create_providers(settings: Settings) -> Providers:
     http_client = httpx.AsyncClient()
     mail_sender = settings.mail_sender or f"Crewline <no-reply@{settings.public_host}>"
+    language_model = (
+        ChatCompletionsClient(http_client, settings) if settings.language_model_url else None
+    )
     return Providers(
+        public_web=PublicWebClient(),
+        language_model=language_model,
+        translator=LanguageModelTranslator(language_model) if language_model else None,
         mailer=SmtpMailer(settings.smtp_url, sender=mail_sender) if settings.smtp_url else None,
         whatsapp=WhatsAppClient(http_client, api_url=settings.whatsapp_api_url),
         push_relay=(

@@ -5,8 +5,10 @@ from typing import Literal
 
 from pydantic import Field
 
+from crewline.callbacks.schemas import CallbackUpdatedEvent
 from crewline.conversations.schemas import ConversationUpdatedEvent
 from crewline.core.schemas import RequestModel, ResponseModel
+from crewline.knowledge.schemas import KnowledgeUpdatedEvent
 from crewline.labels.schemas import LabelDeletedEvent, LabelUpdatedEvent
 from crewline.messages.schemas import (
     MentionNewEvent,
@@ -17,6 +19,8 @@ from crewline.messages.schemas import (
 from crewline.numbers.schemas import NumberUpdatedEvent
 
 EVENT_TYPES = (
+    CallbackUpdatedEvent,
+    KnowledgeUpdatedEvent,
     ConversationUpdatedEvent,
     LabelDeletedEvent,
     LabelUpdatedEvent,

@@ -7,6 +7,7 @@ from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.auth.sessions import revoke_user_sessions
+from crewline.callbacks.service import unassign_booked_callbacks
 from crewline.conversations.models import IS_ASSIGNED, IS_CLOSED, Conversation
 from crewline.conversations.service import (
     LOCK_CONVERSATIONS_QUERY,
@@ -37,6 +38,7 @@ async def offboard_member(session: AsyncSession, user: User) -> None:
     if user.org_id is None:
         return
     await delete_shifts(session, OnCallShift.user_id == user.id, org_id=user.org_id)
+    await unassign_booked_callbacks(session, org_id=user.org_id, user_id=user.id)
     await _unassign_conversations(
         session, _select_assigned(user.org_id, user.id).where(IS_ASSIGNED)
     )

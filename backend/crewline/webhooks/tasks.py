@@ -1,10 +1,13 @@
+from crewline.assistant.service import schedule_answer
 from crewline.core.jobs import enqueue_job
 from crewline.messages.jobs import DownloadMediaJob, ProcessInboundMessageJob
 from crewline.messages.notification_texts import describe_message
 from crewline.messages.service import lock_message
+from crewline.notifications.recipients import list_duty_user_ids
 from crewline.notifications.service import get_subscriber_ids, notify_users
 from crewline.runtime.context import ServerContext
 from crewline.runtime.task_router import TaskRouter
+from crewline.translation.jobs import TranslateMessageJob
 from crewline.webhooks.media_download import download_message_media
 from crewline.webhooks.opt_out import apply_opt_out_keyword
 
@@ -20,7 +23,13 @@ async def process_inbound_message(context: ServerContext, job: ProcessInboundMes
             session, org_id=job.org_id, message_id=job.message_id
         )
         await apply_opt_out_keyword(session, conversation, message)
-        subscriber_ids = get_subscriber_ids(conversation)
-        notify_users(session, conversation, describe_message(message), user_ids=subscriber_ids)
+        user_ids = get_subscriber_ids(conversation) or await list_duty_user_ids(
+            session, conversation
+        )
+        notify_users(session, conversation, describe_message(message), user_ids=user_ids)
         if message.attachment is not None:
             enqueue_job(session, DownloadMediaJob(org_id=job.org_id, message_id=message.id))
+        if message.body:
+            enqueue_job(session, TranslateMessageJob(org_id=job.org_id, message_id=message.id))
+            if context.providers.language_model is not None:
+                await schedule_answer(session, conversation, message)

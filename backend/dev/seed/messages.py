@@ -31,6 +31,9 @@ def build_message(context: SeedContext, conversation: Conversation, data: Messag
         message.direction = MessageDirection.IN
         message.author_type = AuthorType.CUSTOMER
         message.provider_sent_at = message.created_at
+        if data.english:
+            message.lang_original = conversation.contact.language
+            message.translations = {"en": data.english}
     else:
         message.direction = MessageDirection.OUT
         message.author_type = AuthorType.USER

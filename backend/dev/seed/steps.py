@@ -11,10 +11,12 @@ from crewline.domains import load_metadata
 from crewline.runtime.context import ServerContext
 from crewline.users.models import User
 from dev.providers import create_dev_providers
+from dev.seed.callbacks import seed_callbacks
 from dev.seed.companies import seed_companies
 from dev.seed.context import SeedContext
 from dev.seed.conversations import seed_conversations
 from dev.seed.hours import seed_hours
+from dev.seed.knowledge import seed_knowledge
 from dev.seed.labels import seed_labels
 from dev.seed.numbers import seed_numbers
 from dev.seed.organisations import seed_organisations
@@ -31,6 +33,8 @@ SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_companies,
     seed_labels,
     seed_conversations,
+    seed_knowledge,
+    seed_callbacks,
     seed_templates,
     seed_quotes,
     seed_scheduled_sends,

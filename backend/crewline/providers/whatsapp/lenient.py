@@ -13,14 +13,13 @@ from pydantic import (
     WrapValidator,
 )
 
+from crewline.core.text import remove_unstorable_characters
+
 ValueT = TypeVar("ValueT")
 
 
-def _remove_unstorable_characters(value: Any) -> Any:
-    """Remove NUL and replace unpaired surrogates, since PostgreSQL stores neither."""
-    if isinstance(value, str | int):
-        return str(value).replace("\0", "").encode(errors="replace").decode()
-    return value
+def _convert_to_storable_text(value: Any) -> Any:
+    return remove_unstorable_characters(str(value)) if isinstance(value, str | int) else value
 
 
 def _replace_invalid_with_none(value: Any, validate: ValidatorFunctionWrapHandler) -> Any:
@@ -37,10 +36,10 @@ def _replace_non_list(value: Any) -> Any:
 Lenient = Annotated[ValueT | None, WrapValidator(_replace_invalid_with_none)]
 LenientList = Annotated[list[OnErrorOmit[ValueT]], BeforeValidator(_replace_non_list)]
 
-StorableText = Annotated[str, BeforeValidator(_remove_unstorable_characters)]
+StorableText = Annotated[str, BeforeValidator(_convert_to_storable_text)]
 Identifier = Annotated[
     str,
     StringConstraints(min_length=1, max_length=512),
-    BeforeValidator(_remove_unstorable_characters),
+    BeforeValidator(_convert_to_storable_text),
 ]
 Timestamp = Annotated[datetime, AwareDatetime]

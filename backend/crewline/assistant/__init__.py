@@ -1,0 +1,1 @@
+"""The AI assistant. The language model only proposes; this package decides and acts."""

@@ -1,0 +1,1 @@
+"""Appointments to call a customer back."""

@@ -1,0 +1,1 @@
+"""Tells the app which optional providers the operator has configured."""

@@ -1,0 +1,20 @@
+from fastapi import APIRouter
+
+from crewline.auth.dependencies import RequestUser
+from crewline.core.schemas import ResponseModel
+from crewline.runtime.dependencies import RequestContext
+
+router = APIRouter(tags=["capabilities"])
+
+
+class CapabilitiesResponse(ResponseModel):
+    translation: bool
+    assistant: bool
+
+
+@router.get("/capabilities")
+async def get_capabilities(context: RequestContext, _: RequestUser) -> CapabilitiesResponse:
+    return CapabilitiesResponse(
+        translation=context.providers.translator is not None,
+        assistant=context.providers.language_model is not None,
+    )

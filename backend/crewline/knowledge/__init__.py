@@ -1,0 +1,1 @@
+"""The websites, documents and notes from which the assistant answers."""

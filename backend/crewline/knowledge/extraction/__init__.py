@@ -1,0 +1,1 @@
+"""Turns documents and websites into plain text. Only the worker imports this package."""

@@ -1,0 +1,1 @@
+"""Translation between the team's languages and the customer's."""

@@ -1,0 +1,1 @@
+"""Fakes of the providers that development does not run."""
