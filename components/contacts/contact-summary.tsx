@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { copyText } from '@/components/conversation/messages/text-actions';
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import type { ContactResponse } from '@/lib/api/generated';
+import { copyText } from '@/lib/feedback/clipboard';
 import { formatPhoneNumber } from '@/lib/format/phone-numbers';
 
 type ContactSummaryProps = { contact: ContactResponse };

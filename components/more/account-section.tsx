@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationsRow } from '@/components/notifications/notifications-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { SettingsRow } from '@/components/ui/settings-row';
@@ -17,6 +18,7 @@ export function AccountSection() {
   return (
     <Section title={t('more.account')}>
       <RowGroup>
+        <NotificationsRow />
         <AppearanceRow />
         <SettingsRow
           icon="shield-check-outline"

@@ -10,6 +10,7 @@ import { AdminTile } from './admin-tile';
 
 const TILES = [
   { route: 'OpeningHours', icon: 'clock-outline', labelKey: 'hours.shortTitle' },
+  { route: 'Labels', icon: 'tag-outline', labelKey: 'labels.title' },
 ] as const;
 
 export function AdminSection() {

@@ -16,7 +16,7 @@ export function NotificationsRow() {
   return (
     <SettingsRow
       icon={isOff ? 'bell-off-outline' : 'bell-outline'}
-      tone={isOff ? 'warning' : 'primary'}
+      tone={isOff ? 'warning' : 'neutral'}
       title={t('notifications.title')}
       subtitle={isOff ? t('notifications.offHint') : undefined}
       value={permission === 'granted' ? t('common.on') : undefined}

@@ -4,12 +4,12 @@ import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-nat
 import { radii, spacing } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import type { MessageResponse } from '@/lib/api/generated';
+import { copyText } from '@/lib/feedback/clipboard';
 
 import { getBubblePalette } from './bubble-palette';
 import { FailureDetails } from './failure-details';
 import { QuotedMessage } from './quoted-message';
 import { ReactionBadge } from './reaction-badge';
-import { copyText } from './text-actions';
 
 const TAIL_RADIUS = 4;
 

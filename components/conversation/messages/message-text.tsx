@@ -6,12 +6,13 @@ import { AppText } from '@/components/ui/app-text';
 import type { ColorToken } from '@/constants/theme';
 import type { MessageResponse } from '@/lib/api/generated';
 import { useBusinessNumber, useDirectoryStore } from '@/lib/directory/directory-store';
+import { copyText } from '@/lib/feedback/clipboard';
 import { useInboxStore } from '@/lib/inbox/inbox-store';
 import { findMentions } from '@/lib/threads/mentions';
 import { splitTextSpans, type TextSpan } from '@/lib/threads/text-spans';
 
 import { getBubblePalette } from './bubble-palette';
-import { copyText, openLink, showPhoneNumberActions } from './text-actions';
+import { openLink, showPhoneNumberActions } from './text-actions';
 
 type MessageTextProps = { message: MessageResponse; text?: string; color?: ColorToken };
 

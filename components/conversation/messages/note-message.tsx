@@ -9,12 +9,12 @@ import { radii, spacing } from '@/constants/theme';
 import { useColleagueName } from '@/hooks/use-colleague-name';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import type { MessageResponse } from '@/lib/api/generated';
+import { copyText } from '@/lib/feedback/clipboard';
 import { formatTime } from '@/lib/format/dates';
 
 import { FailureDetails } from './failure-details';
 import { MessageText } from './message-text';
 import { StatusIcon } from './status-icon';
-import { copyText } from './text-actions';
 
 type NoteMessageProps = { message: MessageResponse };
 

@@ -1,18 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
+import { copyText } from '@/lib/feedback/clipboard';
 import { requestChoice } from '@/lib/feedback/dialogs';
-import { playHaptic } from '@/lib/feedback/haptics';
 import { showToast } from '@/lib/feedback/toasts';
 import { formatPhoneNumber } from '@/lib/format/phone-numbers';
 import { i18n } from '@/lib/i18n';
 import { navigationRef } from '@/lib/navigation/navigation-ref';
-
-export async function copyText(text: string): Promise<void> {
-  playHaptic('impact');
-  await setStringAsync(text);
-  showToast(i18n.t('common.copied'));
-}
 
 export function openLink(url: string): void {
   openURL(url).catch(() => showToast(i18n.t('thread.linkFailed'), { type: 'error' }));
