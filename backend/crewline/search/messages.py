@@ -63,6 +63,7 @@ def _build_query(message_ids: Select[UUID]) -> Executable:
             Message.kind,
             Message.body,
             Message.body_original,
+            Message.translations,
             Message.created_at.label("timestamp"),
         )
         .join_from(page, Message, Message.id == page.c.id)
@@ -89,6 +90,6 @@ async def search_messages(
 
 
 def _build_result(row: dict[str, Any], terms: SearchTerms) -> SearchResult:
-    texts = [row["body"], row["body_original"] or ""]
+    texts = [row["body"], row["body_original"] or "", *(row["translations"] or {}).values()]
     match = MessageMatch(id=row["id"], kind=row["kind"], excerpt=build_excerpt(texts, terms.words))
     return SearchResult.model_validate(row | {"message": match})

@@ -24,7 +24,7 @@ def _add_search_vector(model: type[Base], expression: str) -> Column[str]:
 
 CONTACT_VECTOR = _add_search_vector(Contact, "build_search_vector(name)")
 MESSAGE_VECTOR = _add_search_vector(
-    Message, "build_search_vector(join_message_texts(body, body_original, NULL))"
+    Message, "build_search_vector(join_message_texts(body, body_original, translations))"
 )
 
 Index("ix_messages_recent", Message.org_id, Message.created_at, Message.id)

@@ -1,4 +1,4 @@
-"""Add search indexes"""
+"""Add the search functions and the search indexes of contacts."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -9,37 +9,22 @@ down_revision = "0007"
 
 GIN_OPTIONS = {"postgresql_using": "gin", "postgresql_with": {"gin_pending_list_limit": 256}}
 
-# A generated column requires immutable functions, and unaccent is declared stable.
-FUNCTION_DEFINITIONS = {
-    "normalize_search_text": r"""(source text) RETURNS text IMMUTABLE PARALLEL SAFE
-        RETURN regexp_replace(lower(unaccent('unaccent', source)), '[\W_]+', ' ', 'g')""",
-    "build_search_vector": """(source text) RETURNS tsvector IMMUTABLE PARALLEL SAFE
-        RETURN strip(to_tsvector('simple', normalize_search_text(source)))""",
-    "join_message_texts": """(body text, body_original text, translations jsonb)
-        RETURNS text IMMUTABLE PARALLEL SAFE
-        RETURN concat_ws(
-            ' ',
-            body,
-            body_original,
-            (SELECT string_agg(value, ' ') FROM jsonb_each_text(translations))
-        )""",
-}
-VECTOR_EXPRESSIONS = {
-    "contacts": "build_search_vector(name)",
-    "messages": "build_search_vector(join_message_texts(body, body_original, NULL))",
-}
-
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    for name, definition in FUNCTION_DEFINITIONS.items():
-        op.execute(f"CREATE FUNCTION {name}{definition}")
-    for table, expression in VECTOR_EXPRESSIONS.items():
-        computed = sa.Computed(expression, persisted=True)
-        op.add_column(table, sa.Column("search_vector", postgresql.TSVECTOR(), computed))
-        op.create_index(f"ix_{table}_search_vector", table, ["search_vector"], **GIN_OPTIONS)
-    op.create_index("ix_messages_recent", "messages", ["org_id", "created_at", "id"])
+    # A generated column requires an immutable function, and unaccent is declared stable.
+    op.execute(r"""
+        CREATE FUNCTION normalize_search_text(source text) RETURNS text IMMUTABLE
+        RETURN regexp_replace(lower(unaccent('unaccent', source)), '[\W_]+', ' ', 'g')
+    """)
+    op.execute("""
+        CREATE FUNCTION build_search_vector(source text) RETURNS tsvector IMMUTABLE
+        RETURN strip(to_tsvector('simple', normalize_search_text(source)))
+    """)
+    expression = sa.Computed("build_search_vector(name)", persisted=True)
+    op.add_column("contacts", sa.Column("search_vector", postgresql.TSVECTOR(), expression))
+    op.create_index("ix_contacts_search_vector", "contacts", ["search_vector"], **GIN_OPTIONS)
     op.create_index(
         "ix_contacts_phone_trigrams",
         "contacts",
@@ -51,8 +36,5 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index("ix_contacts_phone_trigrams")
-    op.drop_index("ix_messages_recent")
-    for table in VECTOR_EXPRESSIONS:
-        op.drop_column(table, "search_vector")
-    for name in reversed(FUNCTION_DEFINITIONS):
-        op.execute(f"DROP FUNCTION {name}")
+    op.drop_column("contacts", "search_vector")
+    op.execute("DROP FUNCTION build_search_vector, normalize_search_text")

@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import update
 
+from crewline.messages.models import Message
 from crewline.search import messages
 from tests.support.api import get_json, list_items, post_message
 
@@ -58,6 +60,15 @@ async def test_notes_and_originals_are_searched(agent_client, conversation_id, f
     [result] = await list_items(agent_client, "/search", query="pump")
 
     assert result["message"]["id"] == message["id"]
+
+
+async def test_translation_that_is_stored_later_is_searched(context, agent_client, conversation_id):
+    async with context.begin_transaction() as session:
+        await session.execute(update(Message).values(translations={"nl": "Mijn\nketel lekt"}))
+
+    [result] = await list_items(agent_client, "/search", query="ketel")
+
+    assert result["message"]["excerpt"]["match"] == "ketel"
 
 
 async def test_excerpt_surrounds_the_matching_word(agent_client, send_customer_text):
