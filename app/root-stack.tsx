@@ -7,6 +7,7 @@ import { AdminGuard } from '@/components/more/admin-guard';
 import { accountScreens } from './routes/account';
 import { authGroups, createEntryGuard, sessionIndependentScreens } from './routes/auth';
 import { inboxScreens } from './routes/inbox';
+import { adminTemplateScreens, sendScreens } from './routes/sends';
 import { adminSettingsScreens, settingsScreens } from './routes/settings';
 import { Tabs } from './tabs';
 
@@ -25,6 +26,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...inboxScreens,
+        ...sendScreens,
         ...accountScreens,
         ...settingsScreens,
       },
@@ -34,6 +36,7 @@ export const RootStack = createNativeStackNavigator({
       screenLayout: ({ children }) => <AdminGuard>{children}</AdminGuard>,
       screens: {
         ...adminSettingsScreens,
+        ...adminTemplateScreens,
       },
     },
     SessionIndependent: { screens: sessionIndependentScreens },

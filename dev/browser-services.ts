@@ -5,6 +5,7 @@ import type { Services } from '@/lib/device/services';
 import { getDevelopmentApiUrl } from './api-url';
 import { fakeAudioOutput } from './fakes/fake-audio-output';
 import { FakeDateTimePicker } from './fakes/fake-date-time-picker';
+import { fakeDocumentRenderer } from './fakes/fake-document-renderer';
 import { fakeFilePicker } from './fakes/fake-file-picker';
 import { fakeFileStorage } from './fakes/fake-file-storage';
 import { fakeSecureStorage } from './fakes/fake-secure-storage';
@@ -15,6 +16,7 @@ export const services: Services = {
   apiUrl: getDevelopmentApiUrl(window.location.hostname),
   audioOutput: fakeAudioOutput,
   DateTimePicker: FakeDateTimePicker,
+  documentRenderer: fakeDocumentRenderer,
   filePicker: fakeFilePicker,
   fileStorage: fakeFileStorage,
   pushGateway,

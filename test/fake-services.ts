@@ -20,6 +20,10 @@ export function createFakeServices(): Services {
     apiUrl: 'http://api.test',
     ...createFakeFileServices(),
     DateTimePicker: FakeDateTimePicker,
+    documentRenderer: {
+      DocumentView: () => null,
+      printToPdf: jest.fn(async () => 'file:///quote.pdf'),
+    },
     pushGateway: new FakePushGateway(),
     secureStorage: createFakeSecureStorage(),
     systemAppearance: { applyPreference: jest.fn() },

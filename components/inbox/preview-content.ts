@@ -17,6 +17,10 @@ export function getPreviewContent(message: MessagePreview | MessageResponse): Pr
       return { text: message.body };
     case 'media':
       return { text: bodyOrFileKind, icon: ATTACHMENT_ICONS[fileKind] };
+    case 'template':
+      return { text: message.body, icon: 'text-box-outline' };
+    case 'quote':
+      return { text: message.body, icon: 'file-document-outline' };
     case 'location':
       return { text: message.body || i18n.t('thread.location'), icon: 'map-marker-outline' };
     case 'contacts':

@@ -13,6 +13,8 @@ export type FieldProps = {
   /** Shown below the field while there is no `error`. */
   hint?: string;
   error?: string;
+  /** For a narrow field whose parent shows the text of `error`. */
+  isErrorTextHidden?: boolean;
   /** 'background' suits a card or sheet, and 'surface' a field placed directly on the page. */
   fill?: ColorToken;
   style?: StyleProp<ViewStyle>;
@@ -26,6 +28,7 @@ export function FieldLayout({
   isLabelHidden,
   hint,
   error,
+  isErrorTextHidden,
   fill = 'background',
   style,
   isFocused,
@@ -46,7 +49,7 @@ export function FieldLayout({
         <View style={[styles.border, { borderColor, borderWidth: isFocused ? 2 : 1 }]} />
         {children}
       </View>
-      {error ? (
+      {error && !isErrorTextHidden ? (
         <AppText role="alert" aria-live="polite" variant="labelMedium" color="error">
           {error}
         </AppText>

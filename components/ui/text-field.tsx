@@ -16,6 +16,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isErrorTextHidden,
   fill,
   style,
   icon,
@@ -28,7 +29,9 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <FieldLayout {...{ label, isLabelHidden, hint, error, fill, style, isFocused }}>
+    <FieldLayout
+      {...{ label, isLabelHidden, hint, error, isErrorTextHidden, fill, style, isFocused }}
+    >
       {icon && (
         <View style={styles.icon}>
           <Icon name={icon} size={18} color="onSurfaceSubtle" />

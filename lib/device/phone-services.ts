@@ -1,5 +1,6 @@
 import { phoneAudioOutput } from './phone-audio-output';
 import { PhoneDateTimePicker } from './phone-date-time-picker';
+import { phoneDocumentRenderer } from './phone-document-renderer';
 import { phoneFilePicker } from './phone-file-picker';
 import { phoneFileStorage } from './phone-file-storage';
 import { phonePushGateway } from './phone-push-gateway';
@@ -12,6 +13,7 @@ export function createPhoneServices(apiUrl: string): Services {
     apiUrl: apiUrl.replace(/\/$/, ''),
     audioOutput: phoneAudioOutput,
     DateTimePicker: PhoneDateTimePicker,
+    documentRenderer: phoneDocumentRenderer,
     filePicker: phoneFilePicker,
     fileStorage: phoneFileStorage,
     pushGateway: phonePushGateway,

@@ -1,5 +1,6 @@
 import type { AudioOutput } from './audio-output';
 import type { DateTimePicker } from './date-time-picker';
+import type { DocumentRenderer } from './document-renderer';
 import type { FilePicker } from './file-picker';
 import type { FileStorage } from './file-storage';
 import type { PushGateway } from './push-gateway';
@@ -12,6 +13,7 @@ export type Services = {
   apiUrl: string;
   audioOutput: AudioOutput;
   DateTimePicker: DateTimePicker;
+  documentRenderer: DocumentRenderer;
   filePicker: FilePicker;
   fileStorage: FileStorage;
   pushGateway: PushGateway;

@@ -1,5 +1,6 @@
 import { openSettings } from 'expo-linking';
 
+import type { AttachmentKind } from '@/lib/api/generated';
 import type { LocalFile } from '@/lib/device/file-storage';
 import { getServices } from '@/lib/device/services';
 import { confirmAction, requestChoice } from '@/lib/feedback/dialogs';
@@ -59,6 +60,19 @@ export async function pickPhoto(
     ? takePhoto()
     : getServices().filePicker.pickFromLibrary({ includesVideos: false, maxCount: 1 }));
   return photo && prepareFile(photo, options);
+}
+
+/** Return one file of `kind` that is ready to upload, or undefined if there is none. */
+export async function pickFileOfKind(kind: AttachmentKind): Promise<LocalFile | undefined> {
+  if (kind === 'image' || kind === 'sticker') return pickPhoto('library');
+  const { filePicker } = getServices();
+  const [file] = await (kind === 'video'
+    ? filePicker.pickFromLibrary({ includesVideos: true, maxCount: 1 })
+    : filePicker.pickDocument());
+  if (!file) return undefined;
+  if (getUploadKind(file) === kind) return prepareFile(file);
+  await showRefusal(file, i18n.t(`files.formats.${kind}`));
+  return undefined;
 }
 
 function openSource(source: FileSource): Promise<LocalFile[]> {

@@ -12,7 +12,10 @@ export type MessageRequest = CreateMessageData['body'];
 type WithoutIds<Request> = Request extends unknown ? Omit<Request, 'id' | 'attachmentId'> : never;
 
 /** What the user composed. prepareRequest turns it into a MessageRequest. */
-export type OutboxContent = WithoutIds<Exclude<MessageRequest, { kind: 'template' }>>;
+export type OutboxContent = WithoutIds<MessageRequest> & {
+  /** For a template, the filled text, which is shown but not sent. */
+  body?: string;
+};
 
 export type OutboxItem = {
   /** Becomes the id of the message, which makes repeated requests idempotent. */

@@ -8,6 +8,16 @@ import type { MessageRequest, OutboxItem } from './outbox-store';
  */
 export async function prepareRequest(item: OutboxItem): Promise<MessageRequest> {
   const { id, content, file } = item;
+  if (content.kind === 'template') {
+    const { kind, templateId, variables } = content;
+    return {
+      id,
+      kind,
+      templateId,
+      variables,
+      attachmentId: file && (await uploadOutboxFile(item)),
+    };
+  }
   if (content.kind === 'media' || (content.kind === 'note' && file)) {
     return { ...content, id, attachmentId: await uploadOutboxFile(item) };
   }

@@ -20,6 +20,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',
+  showMore: 'Show more',
   tryAgain: 'Try again',
   undo: 'Undo',
   you: 'You',

@@ -22,6 +22,7 @@ export const common: typeof english = {
   retry: 'Opnieuw',
   save: 'Opslaan',
   saved: 'Opgeslagen',
+  showMore: 'Meer tonen',
   tryAgain: 'Opnieuw proberen',
   undo: 'Ongedaan maken',
   you: 'Jij',

@@ -1,4 +1,5 @@
 export { auth } from './auth';
+export { broadcasts } from './broadcasts';
 export { common } from './common';
 export { contacts } from './contacts';
 export { conversation } from './conversation';
@@ -12,5 +13,7 @@ export { mfa } from './mfa';
 export { more } from './more';
 export { notifications } from './notifications';
 export { onCall } from './on-call';
+export { quotes } from './quotes';
 export { search } from './search';
+export { templates } from './templates';
 export { thread } from './thread';

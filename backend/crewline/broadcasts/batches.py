@@ -9,18 +9,20 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import uuid4
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.broadcasts.models import Broadcast, BroadcastRecipient, RecipientStatus, SkipReason
 from crewline.broadcasts.pacing import reserve_send_times
 from crewline.broadcasts.personalisation import build_personal_message
 from crewline.broadcasts.progress import load_template_or_stop
+from crewline.contacts.models import Contact
 from crewline.conversations.message_types import AuthorType, MessageDirection, MessageStatus
-from crewline.conversations.service import lock_conversation
+from crewline.conversations.service import lock_conversations
 from crewline.core.clock import get_current_time
 from crewline.delivery.claims import DeliveryClaim
-from crewline.delivery.sender import send_claimed_message
+from crewline.delivery.sender import send_claimed_messages
+from crewline.messages.models import Message
 from crewline.messages.service import insert_message
 from crewline.numbers.models import BusinessNumber
 from crewline.runtime.context import ServerContext
@@ -28,17 +30,8 @@ from crewline.templates.models import Template
 
 # A quarter of a second of sends, which is how long a batch occupies its worker.
 BATCH_SIZE = 18
-
-NEXT_RECIPIENT_QUERY = (
-    select(BroadcastRecipient)
-    .filter_by(
-        broadcast_id=bindparam("broadcast_id"),
-        status=RecipientStatus.PENDING,
-        number_id=bindparam("number_id"),
-    )
-    .limit(1)
-    .with_for_update(skip_locked=True)
-)
+# These sends start together and share two transactions, each of which locks the event counter.
+GROUP_SIZE = 6
 
 
 @dataclass(frozen=True)
@@ -69,40 +62,59 @@ async def plan_batch(session: AsyncSession, broadcast: Broadcast) -> Batch | Non
 
 
 async def send_batch(context: ServerContext, batch: Batch) -> None:
-    # One send's error must not cancel the others, whose outcomes would then be unknown.
+    groups = [
+        batch.send_times[index : index + GROUP_SIZE]
+        for index in range(0, len(batch.send_times), GROUP_SIZE)
+    ]
+    # One group's error must not cancel the others, whose outcomes would then be unknown.
     results = await asyncio.gather(
-        *(_send_next_message(context, batch, send_time) for send_time in batch.send_times),
-        return_exceptions=True,
+        *(_send_group(context, batch, send_times) for send_times in groups), return_exceptions=True
     )
     for result in results:
         if result is not None:
             raise result
 
 
-async def _send_next_message(context: ServerContext, batch: Batch, send_time: datetime) -> None:
-    await asyncio.sleep((send_time - get_current_time()).total_seconds())
+async def _send_group(context: ServerContext, batch: Batch, send_times: list[datetime]) -> None:
+    await asyncio.sleep((send_times[0] - get_current_time()).total_seconds())
     async with context.begin_transaction() as session:
-        claim = await claim_next_recipient(session, batch)
-    if claim is not None:
-        await send_claimed_message(context, claim)
+        claims = await claim_recipients(session, batch, max_count=len(send_times))
+    await send_claimed_messages(context, claims)
 
 
-async def claim_next_recipient(session: AsyncSession, batch: Batch) -> DeliveryClaim | None:
+async def claim_recipients(
+    session: AsyncSession, batch: Batch, *, max_count: int
+) -> list[DeliveryClaim]:
+    result = await session.scalars(
+        select(BroadcastRecipient)
+        .filter_by(
+            broadcast_id=batch.broadcast.id,
+            status=RecipientStatus.PENDING,
+            number_id=batch.number.id,
+        )
+        .limit(max_count)
+        .with_for_update(skip_locked=True)
+    )
+    recipients = {recipient.conversation_id: recipient for recipient in result}
+    claims = []
+    for conversation in (await lock_conversations(session, list(recipients))).values():
+        recipient = recipients[conversation.id]
+        if conversation.contact.is_opted_out:
+            recipient.status = RecipientStatus.SKIPPED
+            recipient.skip_reason = SkipReason.OPTED_OUT
+        else:
+            message = _build_claimed_message(batch, conversation.contact)
+            recipient.status = RecipientStatus.SENDING
+            recipient.message_id = message.id
+            claims.append(DeliveryClaim(conversation, message, batch.number, batch.template))
+    for claim in claims:
+        await insert_message(session, claim.conversation, claim.message)
+    return claims
+
+
+def _build_claimed_message(batch: Batch, contact: Contact) -> Message:
     broadcast = batch.broadcast
-    recipient = await session.scalar(
-        NEXT_RECIPIENT_QUERY, {"broadcast_id": broadcast.id, "number_id": batch.number.id}
-    )
-    if recipient is None:
-        return None
-    conversation = await lock_conversation(
-        session, org_id=broadcast.org_id, conversation_id=recipient.conversation_id
-    )
-    if conversation.contact.is_opted_out:
-        recipient.status = RecipientStatus.SKIPPED
-        recipient.skip_reason = SkipReason.OPTED_OUT
-        return None
-
-    message = build_personal_message(batch.template, broadcast.variables, conversation.contact)
+    message = build_personal_message(batch.template, broadcast.variables, contact)
     message.id = uuid4()
     message.broadcast_id = broadcast.id
     message.direction = MessageDirection.OUT
@@ -111,7 +123,4 @@ async def claim_next_recipient(session: AsyncSession, batch: Batch) -> DeliveryC
     message.provider_media_id = broadcast.provider_media_ids.get(batch.number.id)
     message.status = MessageStatus.QUEUED
     message.send_started_at = get_current_time()
-    recipient.status = RecipientStatus.SENDING
-    recipient.message_id = message.id
-    await insert_message(session, conversation, message)
-    return DeliveryClaim(conversation, message, batch.number, batch.template)
+    return message

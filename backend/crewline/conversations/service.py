@@ -6,7 +6,7 @@ Lock order: contact, conversation, message, event counter.
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -29,6 +29,10 @@ LOCK_CONVERSATIONS_QUERY = CONVERSATIONS_QUERY.with_for_update(
 HAS_ID = (Conversation.id == bindparam("id"), Conversation.org_id == bindparam("org_id"))
 GET_BY_ID_QUERY = CONVERSATIONS_QUERY.where(*HAS_ID)
 LOCK_BY_ID_QUERY = LOCK_CONVERSATIONS_QUERY.where(*HAS_ID)
+# The order prevents a deadlock between two transactions that lock the same conversations.
+LOCK_BY_IDS_QUERY = LOCK_CONVERSATIONS_QUERY.where(
+    Conversation.id == any_(bindparam("ids"))
+).order_by(Conversation.contact_id)
 LOCK_BY_CONTACT_QUERY = LOCK_CONVERSATIONS_QUERY.where(
     Conversation.contact_id == bindparam("contact_id")
 )
@@ -51,6 +55,14 @@ async def lock_conversation(
     return await get_conversation(
         session, org_id=org_id, conversation_id=conversation_id, for_update=True
     )
+
+
+async def lock_conversations(
+    session: AsyncSession, conversation_ids: list[UUID]
+) -> dict[UUID, Conversation]:
+    """Lock those of conversation_ids that exist. The ids must not come from a request."""
+    conversations = await session.scalars(LOCK_BY_IDS_QUERY, {"ids": conversation_ids})
+    return {conversation.id: conversation for conversation in conversations}
 
 
 async def lock_contact_conversations(

@@ -4,22 +4,26 @@ The Cloud API has no idempotency key. Only a refusal or a failed connection prov
 nothing was sent, so no other outcome leads to a second request.
 """
 
+import asyncio
+from collections.abc import Sequence
+
 import structlog
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.contacts.identity import add_contact_aliases
 from crewline.contacts.phone_numbers import convert_wa_id_to_e164
 from crewline.conversations.message_types import MessageStatus
 from crewline.conversations.models import Conversation
+from crewline.conversations.service import lock_conversations
 from crewline.delivery.attempts import AttemptId, format_attempt_id
 from crewline.delivery.claims import DeliveryClaim
 from crewline.delivery.content import build_message_content
 from crewline.delivery.refusals import TEMPORARY_ERRORS_BY_PROVIDER_CODE, apply_refusal
 from crewline.delivery.transitions import advance_status, schedule_resend
 from crewline.messages.models import DeliveryErrorCode, Message
-from crewline.messages.service import lock_message
 from crewline.numbers.health import clear_number_error
-from crewline.numbers.models import BusinessNumber
+from crewline.numbers.models import BusinessNumber, NumberStatus
 from crewline.numbers.service import decrypt_credentials
 from crewline.providers.whatsapp.errors import (
     WhatsAppConnectionError,
@@ -31,25 +35,36 @@ from crewline.runtime.context import ServerContext
 
 SendOutcome = SendResult | WhatsAppRefusalError | WhatsAppConnectionError
 
+MESSAGES_QUERY = select(Message).where(Message.id == any_(bindparam("ids")))
+
 logger = structlog.get_logger()
 
 
-async def send_claimed_message(context: ServerContext, claim: DeliveryClaim) -> None:
-    outcome: SendOutcome
+async def send_claimed_messages(context: ServerContext, claims: Sequence[DeliveryClaim]) -> None:
+    """Send claims concurrently, and store their outcomes in one transaction."""
+    outcomes = await asyncio.gather(*(_attempt_send(context, claim) for claim in claims))
+    async with context.begin_transaction() as session:
+        conversations = await lock_conversations(
+            session, [claim.conversation.id for claim in claims]
+        )
+        parameters = {"ids": [claim.message.id for claim in claims]}
+        messages = {item.id: item for item in await session.scalars(MESSAGES_QUERY, parameters)}
+        for claim, outcome in zip(claims, outcomes, strict=True):
+            message = messages.get(claim.message.id)
+            if outcome and message and message.retry_count == claim.message.retry_count:
+                conversation = conversations[message.conversation_id]
+                await _store_outcome(session, conversation, message, claim, outcome)
+
+
+async def _attempt_send(context: ServerContext, claim: DeliveryClaim) -> SendOutcome | None:
+    """Return None if the outcome is unknown."""
     try:
-        outcome = await _request_send(context, claim)
+        return await _request_send(context, claim)
     except (WhatsAppRefusalError, WhatsAppConnectionError) as error:
-        outcome = error
+        return error
     except WhatsAppUnknownOutcomeError:
         logger.warning("send_outcome_unknown", message_id=str(claim.message.id))
-        return
-
-    async with context.begin_transaction() as session:
-        conversation, message = await lock_message(
-            session, org_id=claim.message.org_id, message_id=claim.message.id
-        )
-        if message.retry_count == claim.message.retry_count:
-            await _store_outcome(session, conversation, message, outcome)
+        return None
 
 
 async def _request_send(context: ServerContext, claim: DeliveryClaim) -> SendResult:
@@ -64,10 +79,14 @@ async def _request_send(context: ServerContext, claim: DeliveryClaim) -> SendRes
 
 
 async def _store_outcome(
-    session: AsyncSession, conversation: Conversation, message: Message, outcome: SendOutcome
+    session: AsyncSession,
+    conversation: Conversation,
+    message: Message,
+    claim: DeliveryClaim,
+    outcome: SendOutcome,
 ) -> None:
     if isinstance(outcome, SendResult):
-        await _store_acceptance(session, conversation, message, outcome)
+        await _store_acceptance(session, conversation, message, claim, outcome)
     elif isinstance(outcome, WhatsAppConnectionError):
         error_code = DeliveryErrorCode.PROVIDER_UNAVAILABLE
         await schedule_resend(session, conversation, message, error_code)
@@ -79,11 +98,15 @@ async def _store_outcome(
 
 
 async def _store_acceptance(
-    session: AsyncSession, conversation: Conversation, message: Message, result: SendResult
+    session: AsyncSession,
+    conversation: Conversation,
+    message: Message,
+    claim: DeliveryClaim,
+    result: SendResult,
 ) -> None:
     message.provider_message_id = result.message_id
     await advance_status(session, conversation, message, MessageStatus.SENT)
-    if message.status != MessageStatus.FAILED:
+    if claim.number.status == NumberStatus.ERROR and message.status != MessageStatus.FAILED:
         clear_number_error(session, await session.get_one(BusinessNumber, conversation.number_id))
     # The customer replies from wa_id, which can differ from the dialled number.
     reply_number = convert_wa_id_to_e164(result.wa_id)

@@ -7,7 +7,7 @@ from crewline.core.clock import get_current_time
 from crewline.delivery.claims import claim_next_message
 from crewline.delivery.media_upload import upload_message_media
 from crewline.delivery.read_receipts import send_read_receipt
-from crewline.delivery.sender import send_claimed_message
+from crewline.delivery.sender import send_claimed_messages
 from crewline.delivery.transitions import fail_message
 from crewline.messages.jobs import DeliverNextMessageJob, SendReadReceiptJob, UploadMediaJob
 from crewline.messages.models import IS_QUEUED, DeliveryErrorCode, Message
@@ -29,7 +29,7 @@ async def deliver_next_message(context: ServerContext, job: DeliverNextMessageJo
         )
         claim = await claim_next_message(session, conversation)
     if claim is not None:
-        await send_claimed_message(context, claim)
+        await send_claimed_messages(context, [claim])
 
 
 @tasks.run_every(timedelta(seconds=5))

@@ -53,3 +53,4 @@ class NumberSettingsRequest(RequestModel):
     timezone: TimezoneName | None = None
     ai_mode: AiMode | None = None
     company_details_id: UUID | None = None
+    out_of_hours_template_id: UUID | None = None

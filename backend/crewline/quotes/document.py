@@ -15,6 +15,7 @@ from crewline.core.errors import ConflictError, ErrorCode
 from crewline.core.settings import Settings
 from crewline.numbers.models import BusinessNumber
 from crewline.quotes.formats import DocumentFormatter, format_phone_number
+from crewline.quotes.logo import load_logo_data_url
 from crewline.quotes.models import Quote
 from crewline.quotes.texts import LOCALES_BY_LANGUAGE, TEXTS_BY_LANGUAGE, select_document_language
 from crewline.quotes.totals import calculate_line_amount, calculate_totals, round_amount
@@ -65,7 +66,7 @@ async def render_document(
         format_phone_number=format_phone_number,
         company=company,
         company_phone=number.e164,
-        logo_url=None,
+        logo_url=await load_logo_data_url(session, settings, company) if company else None,
         contact=conversation.contact,
         quote_number=quote.number,
         issue_date=issue_date,

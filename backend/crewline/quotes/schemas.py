@@ -48,6 +48,7 @@ class QuoteResponse(ResponseModel):
     currency: str
     total: Decimal
     is_ai_draft: bool
+    attachment_id: UUID | None
     pdf_url: str | None
     created_at: datetime
     sent_at: datetime | None

@@ -5,6 +5,7 @@ from typing import Literal
 
 from pydantic import Field
 
+from crewline.broadcasts.schemas import BroadcastUpdatedEvent
 from crewline.callbacks.schemas import CallbackUpdatedEvent
 from crewline.conversations.schemas import ConversationUpdatedEvent
 from crewline.core.schemas import RequestModel, ResponseModel
@@ -17,11 +18,18 @@ from crewline.messages.schemas import (
     MessageUpdatedEvent,
 )
 from crewline.numbers.schemas import NumberUpdatedEvent
+from crewline.quotes.schemas import QuoteUpdatedEvent
+from crewline.templates.schemas import (
+    ScheduleUpdatedEvent,
+    TemplateDeletedEvent,
+    TemplateUpdatedEvent,
+)
 
 EVENT_TYPES = (
+    BroadcastUpdatedEvent,
     CallbackUpdatedEvent,
-    KnowledgeUpdatedEvent,
     ConversationUpdatedEvent,
+    KnowledgeUpdatedEvent,
     LabelDeletedEvent,
     LabelUpdatedEvent,
     MentionNewEvent,
@@ -29,6 +37,10 @@ EVENT_TYPES = (
     MessageStatusEvent,
     MessageUpdatedEvent,
     NumberUpdatedEvent,
+    QuoteUpdatedEvent,
+    ScheduleUpdatedEvent,
+    TemplateDeletedEvent,
+    TemplateUpdatedEvent,
 )
 
 

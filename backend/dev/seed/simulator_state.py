@@ -9,14 +9,16 @@ from crewline.core.secrets import decrypt_secret
 from crewline.messages.models import Message
 from crewline.numbers.models import BusinessNumber
 from crewline.organisations.models import Organisation
+from crewline.templates.models import Template
 from dev.seed.context import SeedContext
-from dev.simulator.models import ChatMessage
+from dev.simulator.models import Account, ChatMessage
 
 UNLINKED_ACCOUNT_ID = "200000000000002"
 
 
 async def populate_simulator(context: SeedContext) -> None:
     await copy_numbers(context)
+    await copy_templates(context)
     await copy_chats(context)
     if UNLINKED_ACCOUNT_ID not in context.simulator.state.accounts:
         add_unlinked_account(context)
@@ -49,6 +51,26 @@ async def copy_numbers(context: SeedContext) -> None:
             id=number.wa_phone_number_id,
             e164=number.e164,
             name=number.name or organisation_name,
+        )
+
+
+async def copy_templates(context: SeedContext) -> None:
+    """Restore the texts and media headers of the templates that the simulator lacks."""
+    for template in await context.session.scalars(select(Template)):
+        if template.provider_template_id in context.simulator.state.templates:
+            continue
+        texts = {"HEADER": template.header, "BODY": template.body, "FOOTER": template.footer}
+        components = [{"type": name, "text": text} for name, text in texts.items() if text]
+        if template.header_media_kind is not None:
+            components.append({"type": "HEADER", "format": template.header_media_kind.name})
+        context.simulator.add_template(
+            Account(id=template.wa_business_account_id),
+            id=template.provider_template_id,
+            name=template.name,
+            language=template.language,
+            category=template.category.name,
+            status=template.provider_status.name,
+            components=components,
         )
 
 

@@ -5,7 +5,7 @@ from uuid import uuid4
 
 import pytest
 
-from crewline.broadcasts.batches import BATCH_SIZE, claim_next_recipient, plan_batch
+from crewline.broadcasts.batches import BATCH_SIZE, claim_recipients, plan_batch
 from crewline.broadcasts.jobs import SendBroadcastBatchJob
 from crewline.broadcasts.pacing import reserve_send_times
 from crewline.broadcasts.progress import lock_broadcast
@@ -60,7 +60,7 @@ async def test_killed_worker_leaves_one_unconfirmed_recipient(
     job = await start_sending(3)
     async with context.begin_transaction() as session:
         batch = await plan_batch(session, await lock_broadcast(session, **job.model_dump()))
-        await claim_next_recipient(session, batch)
+        await claim_recipients(session, batch, max_count=1)
 
     clock.shift(timedelta(minutes=3))
     await fail_unconfirmed_messages(context)

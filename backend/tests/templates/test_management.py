@@ -6,6 +6,7 @@ import pytest
 from crewline.templates.wording import find_wording_violations
 from tests.support.api import get_error, list_items
 from tests.support.factories import update_entity
+from tests.support.templates import build_body
 
 # The app's tests read the same cases.
 WORDING_CASES = json.loads(Path(__file__).with_name("wording_cases.json").read_text())
@@ -114,3 +115,36 @@ async def test_starter_set_is_submitted_once(submit_starters):
     await submit_starters()
 
     assert await submit_starters() == []
+
+
+async def set_out_of_hours_template(client, number, template):
+    return await client.patch(
+        f"/numbers/{number.id}", json={"outOfHoursTemplateId": template["id"]}
+    )
+
+
+async def test_out_of_hours_template_may_use_the_contact_name(
+    admin_client, business_number, template
+):
+    response = await set_out_of_hours_template(admin_client, business_number, template)
+
+    assert response.json()["outOfHoursTemplateId"] == template["id"]
+
+
+async def test_out_of_hours_template_needs_no_other_value(
+    admin_client, business_number, add_template
+):
+    template = await add_template(build_body("We open at {{1}} again."))
+
+    response = await set_out_of_hours_template(admin_client, business_number, template)
+
+    assert get_error(response) == (422, "template_values_invalid")
+
+
+async def test_deletion_turns_the_out_of_hours_message_off(admin_client, business_number, template):
+    await set_out_of_hours_template(admin_client, business_number, template)
+
+    await admin_client.delete(f"/templates/{template['id']}")
+
+    [number] = await list_items(admin_client, "/numbers")
+    assert number["outOfHoursTemplateId"] is None

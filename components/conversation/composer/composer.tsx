@@ -15,6 +15,7 @@ import { ComposerHint } from './composer-hint';
 import { MentionPicker } from './mention-picker';
 import { MessageForm } from './message-form';
 import { ModeToggle } from './mode-toggle';
+import { useComposerTools } from './use-composer-tools';
 import { WindowHint } from './window-hint';
 
 type ComposerProps = { conversation: ConversationResponse };
@@ -27,6 +28,7 @@ export function Composer({ conversation }: ComposerProps) {
   const now = useCurrentTime();
   const remainingMinutes = getRemainingWindowMinutes(conversation.lastCustomerMessageAt, now);
   const draftKey = getDraftKey(conversation.id, mode);
+  const tools = useComposerTools(conversation, remainingMinutes > 0);
   const isNote = mode === 'note';
   const backgroundColor = isNote ? colors.noteContainer : colors.surface;
   const borderColor = isNote ? colors.noteOutline : colors.outlineVariant;
@@ -59,15 +61,17 @@ export function Composer({ conversation }: ComposerProps) {
             <MessageForm
               conversation={conversation}
               mode={mode}
+              tools={!isNote && tools.buttons}
               onChangeText={changeText}
               onMoveCursor={setCursorIndex}
             />
           ) : (
-            <ClosedWindowNotice conversation={conversation} />
+            <ClosedWindowNotice conversation={conversation} tools={tools.buttons} />
           )}
         </View>
         <KeyboardSpacer />
       </View>
+      {tools.sheets}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,12 +25,20 @@ const SEND_BUTTON_PROPS = {
 type MessageFormProps = {
   conversation: ConversationResponse;
   mode: ComposerMode;
+  /** Buttons inside the field. They give up their space once there is text. */
+  tools: ReactNode;
   onChangeText: (text: string) => void;
   onMoveCursor: (cursorIndex: number) => void;
 };
 
 /** Subscribes to the draft itself, so that typing does not re-render the thread. */
-export function MessageForm({ conversation, mode, onChangeText, onMoveCursor }: MessageFormProps) {
+export function MessageForm({
+  conversation,
+  mode,
+  tools,
+  onChangeText,
+  onMoveCursor,
+}: MessageFormProps) {
   const { t } = useTranslation();
   const draftKey = getDraftKey(conversation.id, mode);
   const draftText = useDraftText(draftKey);
@@ -61,6 +70,7 @@ export function MessageForm({ conversation, mode, onChangeText, onMoveCursor }: 
           placeholder={isNote ? t('thread.note.placeholder') : messagePlaceholder}
           isNote={isNote}
           value={draftText}
+          trailing={!draftText && files.length === 0 && tools}
           onChangeText={onChangeText}
           onSelectionChange={({ nativeEvent }) => onMoveCursor(nativeEvent.selection.end)}
         />

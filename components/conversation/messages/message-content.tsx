@@ -1,3 +1,5 @@
+import { QuoteMessage } from '@/components/quotes/quote-message';
+import { TemplateMessage } from '@/components/templates/template-message';
 import type { MessageResponse } from '@/lib/api/generated';
 
 import { ActivityLine } from './activity-line';
@@ -16,6 +18,10 @@ export function MessageContent({ message }: MessageContentProps) {
       return <TextMessage message={message} />;
     case 'media':
       return <MediaMessage message={message} />;
+    case 'template':
+      return <TemplateMessage message={message} />;
+    case 'quote':
+      return <QuoteMessage message={message} />;
     case 'location':
       return <LocationMessage message={message} />;
     case 'contacts':

@@ -29,7 +29,7 @@ export function RefusedItemActions({ item }: RefusedItemActionsProps) {
         label={t('common.discard.confirm')}
         onPress={discardItem}
       />
-      {!item.file && (
+      {!item.file && item.content.kind !== 'template' && (
         <Button
           variant="text"
           color="onSurfaceVariant"

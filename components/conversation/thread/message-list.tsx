@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NextPageButton } from '@/components/inbox/next-page-button';
+import { ScheduledMessageCard } from '@/components/templates/scheduled-message-card';
 import { IconButton } from '@/components/ui/icon-button';
 import { radii, shadows, spacing } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { StoreLoader } from '@/hooks/use-store-loader';
-import type { MessageResponse } from '@/lib/api/generated';
+import type { MessageResponse, ScheduledMessageResponse } from '@/lib/api/generated';
 import { formatDayHeading } from '@/lib/format/dates';
 
 import { MessageRow } from './message-row';
@@ -18,11 +19,17 @@ const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThr
 
 type MessageListProps = {
   messages: MessageResponse[];
+  scheduledMessages: ScheduledMessageResponse[];
   focusedMessageId?: string;
   olderPageLoader?: StoreLoader;
 };
 
-export function MessageList({ messages, focusedMessageId, olderPageLoader }: MessageListProps) {
+export function MessageList({
+  messages,
+  scheduledMessages,
+  focusedMessageId,
+  olderPageLoader,
+}: MessageListProps) {
   const { t } = useTranslation();
   const now = useCurrentTime();
   const { listRef, isScrolledUp, handleLoad, handleScroll, handleLayout, scrollToLatest } =
@@ -54,6 +61,15 @@ export function MessageList({ messages, focusedMessageId, olderPageLoader }: Mes
           olderPageLoader && (
             <NextPageButton label={t('conversation.olderMessages')} loader={olderPageLoader} />
           )
+        }
+        ListFooterComponent={
+          scheduledMessages.length > 0 ? (
+            <View onLayout={handleLayout}>
+              {scheduledMessages.map((message) => (
+                <ScheduledMessageCard key={message.id} message={message} />
+              ))}
+            </View>
+          ) : null
         }
         onStartReached={olderPageLoader?.reload}
         onStartReachedThreshold={0.5}

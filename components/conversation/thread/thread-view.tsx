@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LoadErrorView } from '@/components/inbox/load-error-view';
 import { SyncBanner } from '@/components/inbox/sync-banner';
+import { useScheduledMessages } from '@/components/templates/use-scheduled-messages';
 import { EmptyView } from '@/components/ui/empty-view';
 import { spacing } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
@@ -20,6 +21,7 @@ export function ThreadView({ conversation, focusedMessageId }: ThreadViewProps) 
   const { t } = useTranslation();
   const { background: backgroundColor, outlineVariant: borderColor } = useColorTokens();
   const { messages, isLoaded, loader, olderPageLoader } = useThread(conversation.id);
+  const scheduledMessages = useScheduledMessages(conversation.id);
   const hasContent = isLoaded || messages.length > 0;
   const isLookingUp = useMessageLookup(focusedMessageId, messages, olderPageLoader);
   useMarkRead(conversation, isLoaded);
@@ -29,7 +31,7 @@ export function ThreadView({ conversation, focusedMessageId }: ThreadViewProps) 
       return <LoadErrorView title={t('conversation.loadFailed')} loader={loader} />;
     }
     if (!hasContent || isLookingUp) return <ThreadSkeleton />;
-    if (messages.length === 0) {
+    if (messages.length === 0 && scheduledMessages.length === 0) {
       return (
         <EmptyView
           icon="message-outline"
@@ -41,6 +43,7 @@ export function ThreadView({ conversation, focusedMessageId }: ThreadViewProps) 
     return (
       <MessageList
         messages={messages}
+        scheduledMessages={scheduledMessages}
         focusedMessageId={focusedMessageId}
         olderPageLoader={olderPageLoader}
       />

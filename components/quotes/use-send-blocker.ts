@@ -1,0 +1,44 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonProps } from '@/components/ui/button';
+import { useIsAdmin } from '@/hooks/use-is-admin';
+import type { QuoteDocumentResponse } from '@/lib/api/generated';
+import { useBusinessNumber } from '@/lib/directory/directory-store';
+import { selectDocumentTemplates } from '@/lib/templates/template-selection';
+import { useTemplates } from '@/lib/templates/template-store';
+
+type SendBlocker = { title: string; message: string; action?: ButtonProps };
+
+/** Return why `document` cannot be sent and, for an admin, a link to the setting that solves it. */
+export function useSendBlocker(
+  document: QuoteDocumentResponse,
+  numberId: string,
+  isWindowOpen: boolean,
+): SendBlocker | undefined {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const number = useBusinessNumber(numberId);
+  const templates = useTemplates().data;
+
+  if (!document.hasCompanyDetails) {
+    const onPress = () =>
+      navigation.dispatch(CommonActions.navigate('NumberSettings', { numberId }));
+    return {
+      title: t('quotes.preview.noCompany'),
+      message: t(isAdmin ? 'quotes.preview.addCompany' : 'quotes.preview.askAdmin'),
+      action: isAdmin ? { label: t('common.add'), onPress } : undefined,
+    };
+  }
+  if (isWindowOpen || !templates) return undefined;
+  if (selectDocumentTemplates(templates, number).some((template) => template.isSendable))
+    return undefined;
+  return {
+    title: t('quotes.preview.windowClosed'),
+    message: t('quotes.preview.noTemplate'),
+    action: isAdmin
+      ? { label: t('templates.title'), onPress: () => navigation.navigate('Templates') }
+      : undefined,
+  };
+}
