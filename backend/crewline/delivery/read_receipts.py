@@ -28,7 +28,7 @@ async def send_read_receipt(context: ServerContext, job: SendReadReceiptJob) -> 
             .order_by(Message.created_at.desc())
             .limit(1)
         )
-    if provider_message_id is None:
+    if provider_message_id is None or not number.is_connected:
         return
     credentials = decrypt_credentials(context.settings, number)
     try:

@@ -9,6 +9,8 @@ from crewline.broadcasts.schemas import BroadcastUpdatedEvent
 from crewline.callbacks.schemas import CallbackUpdatedEvent
 from crewline.conversations.schemas import ConversationUpdatedEvent
 from crewline.core.schemas import RequestModel, ResponseModel
+from crewline.features.schemas import FeatureUpdatedEvent
+from crewline.hours.schemas import HoursUpdatedEvent, ShiftsUpdatedEvent
 from crewline.knowledge.schemas import KnowledgeUpdatedEvent
 from crewline.labels.schemas import LabelDeletedEvent, LabelUpdatedEvent
 from crewline.messages.schemas import (
@@ -18,12 +20,14 @@ from crewline.messages.schemas import (
     MessageUpdatedEvent,
 )
 from crewline.numbers.schemas import NumberUpdatedEvent
+from crewline.privacy.schemas import ContactErasedEvent
 from crewline.quotes.schemas import QuoteUpdatedEvent
 from crewline.templates.schemas import (
     ScheduleUpdatedEvent,
     TemplateDeletedEvent,
     TemplateUpdatedEvent,
 )
+from crewline.users.schemas import UserUpdatedEvent
 
 EVENT_TYPES = (
     BroadcastUpdatedEvent,
@@ -37,6 +41,11 @@ EVENT_TYPES = (
     MessageStatusEvent,
     MessageUpdatedEvent,
     NumberUpdatedEvent,
+    UserUpdatedEvent,
+    ContactErasedEvent,
+    ShiftsUpdatedEvent,
+    HoursUpdatedEvent,
+    FeatureUpdatedEvent,
     QuoteUpdatedEvent,
     ScheduleUpdatedEvent,
     TemplateDeletedEvent,
