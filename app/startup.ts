@@ -5,6 +5,7 @@ import { registerServices, type Services } from '@/lib/device/services';
 import { startDirectorySync } from '@/lib/directory/directory-sync';
 import { useOutboxStore } from '@/lib/outbox/outbox-store';
 import { startOutboxSending } from '@/lib/outbox/sender';
+import { startContactErasure } from '@/lib/privacy/contact-erasure';
 import { startPushRegistration } from '@/lib/push/registration';
 import { startConnection } from '@/lib/realtime/connection';
 import { startMemberSubscriptions } from '@/lib/session/member-scope';
@@ -34,6 +35,7 @@ export function startSubscriptions(): () => void {
     startQueryRefetching(),
     startMemberSubscriptions([
       startCacheSaving,
+      startContactErasure,
       startDirectorySync,
       startOutboxSending,
       startPushRegistration,

@@ -1,5 +1,6 @@
 import './browser-language';
 
+import { phonePasskeyPrompt } from '@/lib/device/phone-passkey-prompt';
 import type { Services } from '@/lib/device/services';
 
 import { getDevelopmentApiUrl } from './api-url';
@@ -19,6 +20,8 @@ export const services: Services = {
   documentRenderer: fakeDocumentRenderer,
   filePicker: fakeFilePicker,
   fileStorage: fakeFileStorage,
+  // In a browser, react-native-passkeys calls the WebAuthn API.
+  passkeyPrompt: phonePasskeyPrompt,
   pushGateway,
   secureStorage: fakeSecureStorage,
   systemAppearance: fakeSystemAppearance,

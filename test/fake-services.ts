@@ -24,6 +24,11 @@ export function createFakeServices(): Services {
       DocumentView: () => null,
       printToPdf: jest.fn(async () => 'file:///quote.pdf'),
     },
+    passkeyPrompt: {
+      isSupported: () => true,
+      createCredential: async () => null,
+      getAssertion: async () => null,
+    },
     pushGateway: new FakePushGateway(),
     secureStorage: createFakeSecureStorage(),
     systemAppearance: { applyPreference: jest.fn() },

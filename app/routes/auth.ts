@@ -1,5 +1,8 @@
+import { ForgotPasswordScreen } from '@/components/auth/forgot-password-screen';
 import { NoAccessScreen } from '@/components/auth/no-access-screen';
+import { ResetPasswordScreen } from '@/components/auth/reset-password-screen';
 import { SignInScreen } from '@/components/auth/sign-in-screen';
+import { InvitationScreen } from '@/components/invitation/invitation-screen';
 import { RecoveryCodesScreen } from '@/components/mfa/recovery-codes-screen';
 import { TotpChallengeScreen } from '@/components/mfa/totp-challenge-screen';
 import { TotpSetupScreen } from '@/components/mfa/totp-setup-screen';
@@ -24,5 +27,8 @@ export const authGroups = {
 
 /** These stay open when the session changes. They come last, so that none is the initial route. */
 export const sessionIndependentScreens = {
+  ForgotPassword: ForgotPasswordScreen,
+  ResetPassword: ResetPasswordScreen,
+  Invitation: InvitationScreen,
   RecoveryCodes: { screen: RecoveryCodesScreen, options: { gestureEnabled: false } },
 };

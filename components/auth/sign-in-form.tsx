@@ -1,17 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorBanner } from '@/components/ui/error-banner';
+import { FormEmailField } from '@/components/ui/form-email-field';
 import { FormPasswordField } from '@/components/ui/form-password-field';
-import { FormTextField } from '@/components/ui/form-text-field';
+import { spacing } from '@/constants/theme';
 
+import { PasskeySignInButton } from './passkey-sign-in-button';
 import { useSignInForm } from './use-sign-in-form';
 
-export function SignInForm() {
+type SignInFormProps = { initialEmail?: string };
+
+export function SignInForm({ initialEmail }: SignInFormProps) {
   const { t } = useTranslation();
-  const { form, submitForm, isSubmitting, error, hasSessionExpired } = useSignInForm();
+  const navigation = useNavigation();
+  const { form, submitForm, isSubmitting, error, hasSessionExpired } = useSignInForm(initialEmail);
 
   return (
     <Card padding="form">
@@ -23,15 +30,11 @@ export function SignInForm() {
           message={t('auth.expired.message')}
         />
       )}
-      <FormTextField
+      <FormEmailField
         control={form.control}
         name="email"
         label={t('auth.email')}
-        icon="email-outline"
-        inputMode="email"
-        autoCapitalize="none"
         autoComplete="username"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -44,8 +47,19 @@ export function SignInForm() {
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
+      <Button
+        variant="text"
+        label={t('auth.forgot.link')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        style={styles.forgotButton}
+      />
       <ErrorBanner title={t('auth.signInFailed')} error={error} onRetry={submitForm} />
       <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submitForm} />
+      <PasskeySignInButton />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotButton: { alignSelf: 'flex-end', margin: -spacing.medium },
+});

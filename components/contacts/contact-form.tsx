@@ -1,6 +1,7 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PrivacySection } from '@/components/privacy/privacy-section';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorBanner } from '@/components/ui/error-banner';
@@ -78,6 +79,7 @@ export function ContactForm({ conversation }: ContactFormProps) {
         />
       </Card>
       <OtherConversations conversation={conversation} />
+      <PrivacySection contact={conversation.contact} />
     </FormScreen>
   );
 }

@@ -1,20 +1,16 @@
-import { getNames } from '@cospired/i18n-iso-languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { SelectField } from '@/components/ui/select-field';
-import { formatLanguageName } from '@/lib/format/languages';
-import { getInterfaceLanguage } from '@/lib/i18n';
+import { formatLanguageName, listLanguageOptions } from '@/lib/format/languages';
 
 type ContactLanguageFieldProps = { value: string; onChange: (languageCode: string) => void };
 
 export function ContactLanguageField({ value, onChange }: ContactLanguageFieldProps) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const options = Object.entries(getNames(getInterfaceLanguage()))
-    .map(([languageCode, title]) => ({ value: languageCode, title }))
-    .sort((first, second) => first.title.localeCompare(second.title));
+  const [options] = useState(listLanguageOptions);
 
   return (
     <>

@@ -23,7 +23,9 @@ export function NewConversationScreen({ route }: NewConversationScreenProps) {
   const navigation = useNavigation();
   const [query, setQuery] = useState(route.params?.query ?? '');
   const [numberId, setNumberId] = useState(useInboxQuery().numberId);
-  const numbers = useDirectoryStore((state) => state.numbers);
+  const numbers = useDirectoryStore((state) => state.numbers).filter(
+    ({ status }) => status === 'active' || status === 'error',
+  );
   const number = numbers.find(({ id }) => id === numberId) ?? numbers[0];
   const { mutate: startConversation, isPending } = useMutation(startConversationMutation());
 

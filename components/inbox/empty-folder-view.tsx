@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { SetupChecklist } from '@/components/onboarding/setup-checklist';
 import { EmptyView } from '@/components/ui/empty-view';
 import type { IconName } from '@/constants/icons';
+import { useIsAdmin } from '@/hooks/use-is-admin';
 import type { InboxFolder } from '@/lib/api/generated';
 import type { InboxQuery } from '@/lib/inbox/folders';
 import { updateInboxQuery } from '@/lib/inbox/selection-store';
@@ -21,6 +23,7 @@ type EmptyFolderViewProps = { query: InboxQuery; newCount: number };
 
 export function EmptyFolderView({ query, newCount }: EmptyFolderViewProps) {
   const { t } = useTranslation();
+  const isAdmin = useIsAdmin();
 
   if (query.numberId || query.labelId) {
     return (
@@ -41,11 +44,14 @@ export function EmptyFolderView({ query, newCount }: EmptyFolderViewProps) {
     onPress: () => updateInboxQuery({ folder: 'new' }),
   };
   return (
-    <EmptyView
-      icon={<CardStack icon={FOLDER_ICONS[query.folder]} />}
-      title={t('inbox.empty.title')}
-      message={t(`inbox.empty.${query.folder}`)}
-      action={query.folder !== 'new' && newCount > 0 ? viewNewAction : undefined}
-    />
+    <>
+      {isAdmin && query.folder === 'new' && <SetupChecklist />}
+      <EmptyView
+        icon={<CardStack icon={FOLDER_ICONS[query.folder]} />}
+        title={t('inbox.empty.title')}
+        message={t(`inbox.empty.${query.folder}`)}
+        action={query.folder !== 'new' && newCount > 0 ? viewNewAction : undefined}
+      />
+    </>
   );
 }

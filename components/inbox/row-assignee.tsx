@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ColleagueAvatar } from '@/components/team/colleague-avatar';
 import { AppText } from '@/components/ui/app-text';
-import { Avatar } from '@/components/ui/avatar';
 import { spacing } from '@/constants/theme';
 import { useColleagueName } from '@/hooks/use-colleague-name';
 import { useColleague } from '@/lib/directory/directory-store';
@@ -30,7 +30,7 @@ export function RowAssignee({ assigneeId }: RowAssigneeProps) {
       >
         {shortName}
       </AppText>
-      <Avatar personId={assignee.id} name={assignee.name} size={20} />
+      <ColleagueAvatar user={assignee} size={20} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { useIsAdmin } from '@/hooks/use-is-admin';
 import { AccountSection } from './account-section';
 import { AdminSection } from './admin-section';
 import { ProfileCard } from './profile-card';
+import { SecuritySection } from './security-section';
 import { WorkSection } from './work-section';
 
 export function MoreScreen() {
@@ -23,6 +24,7 @@ export function MoreScreen() {
         <WorkSection />
         {isAdmin && <AdminSection />}
         <AccountSection />
+        <SecuritySection />
       </ScrollContent>
     </ScreenContainer>
   );

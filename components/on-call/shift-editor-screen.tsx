@@ -3,13 +3,13 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/components/ui/avatar';
+import { ColleagueAvatar } from '@/components/team/colleague-avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { DeleteButton } from '@/components/ui/delete-button';
+import { FormOptionRow } from '@/components/ui/form-option-row';
 import { FormScreen } from '@/components/ui/form-screen';
-import { OptionRow } from '@/components/ui/option-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { spacing } from '@/constants/theme';
 import type { ShiftResponse } from '@/lib/api/generated';
@@ -49,14 +49,13 @@ export function ShiftEditorScreen({ route }: ShiftEditorScreenProps) {
   const { t } = useTranslation();
   const { shift } = route.params;
   const { control, submitForm, isSaving, deletion } = useShiftForm(shift);
-  const userId = useController({ control, name: 'userId' }).field;
   const users = useDirectoryStore((state) => state.users);
   const userOptions = users
     .filter((user) => user.isActive)
-    .map(({ id, name }) => ({
-      value: id,
-      title: name,
-      leading: <Avatar personId={id} name={name} size={32} />,
+    .map((user) => ({
+      value: user.id,
+      title: user.name,
+      leading: <ColleagueAvatar user={user} size={32} />,
     }));
 
   return (
@@ -74,12 +73,12 @@ export function ShiftEditorScreen({ route }: ShiftEditorScreenProps) {
       }
     >
       <RowGroup>
-        <OptionRow
+        <FormOptionRow
+          control={control}
+          name="userId"
           icon="account-outline"
           title={t('onCall.colleague')}
           options={userOptions}
-          value={userId.value}
-          onChange={userId.onChange}
         />
       </RowGroup>
       <Card padding="form">

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Avatar } from '@/components/ui/avatar';
+import { ColleagueAvatar } from '@/components/team/colleague-avatar';
 import { RowGroup } from '@/components/ui/row-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { useIsAdmin } from '@/hooks/use-is-admin';
@@ -13,12 +13,12 @@ type ShiftRowProps = { shift: ShiftResponse };
 function ShiftRow({ shift }: ShiftRowProps) {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const name = useColleague(shift.userId)?.name ?? '';
+  const user = useColleague(shift.userId);
 
   return (
     <SettingsRow
-      leading={<Avatar personId={shift.userId} name={name} />}
-      title={name}
+      leading={user && <ColleagueAvatar user={user} />}
+      title={user?.name ?? ''}
       subtitle={`${formatDateTime(shift.start)} – ${formatDateTime(shift.end)}`}
       onPress={isAdmin ? () => navigation.navigate('ShiftEditor', { shift }) : undefined}
     />

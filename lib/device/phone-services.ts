@@ -3,6 +3,7 @@ import { PhoneDateTimePicker } from './phone-date-time-picker';
 import { phoneDocumentRenderer } from './phone-document-renderer';
 import { phoneFilePicker } from './phone-file-picker';
 import { phoneFileStorage } from './phone-file-storage';
+import { phonePasskeyPrompt } from './phone-passkey-prompt';
 import { phonePushGateway } from './phone-push-gateway';
 import { phoneSecureStorage } from './phone-secure-storage';
 import { phoneSystemAppearance } from './phone-system-appearance';
@@ -16,6 +17,7 @@ export function createPhoneServices(apiUrl: string): Services {
     documentRenderer: phoneDocumentRenderer,
     filePicker: phoneFilePicker,
     fileStorage: phoneFileStorage,
+    passkeyPrompt: phonePasskeyPrompt,
     pushGateway: phonePushGateway,
     secureStorage: phoneSecureStorage,
     systemAppearance: phoneSystemAppearance,

@@ -3,6 +3,7 @@ import type { DateTimePicker } from './date-time-picker';
 import type { DocumentRenderer } from './document-renderer';
 import type { FilePicker } from './file-picker';
 import type { FileStorage } from './file-storage';
+import type { PasskeyPrompt } from './passkey-prompt';
 import type { PushGateway } from './push-gateway';
 import type { SecureStorage } from './secure-storage';
 import type { SystemAppearance } from './system-appearance';
@@ -16,6 +17,7 @@ export type Services = {
   documentRenderer: DocumentRenderer;
   filePicker: FilePicker;
   fileStorage: FileStorage;
+  passkeyPrompt: PasskeyPrompt;
   pushGateway: PushGateway;
   secureStorage: SecureStorage;
   systemAppearance: SystemAppearance;

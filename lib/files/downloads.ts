@@ -11,18 +11,25 @@ import { subscribeToSessionEnd } from '@/lib/session/session-store';
 export type AttachmentReference = { id: string; filename?: string };
 type ExportableAttachment = Pick<AttachmentResponse, 'id' | 'filename' | 'contentType'>;
 
-/** Return a local URI of the attachment. The id of an outbox item refers to its queued file. */
-export function getAttachmentUri({ id, filename = 'file' }: AttachmentReference): Promise<string> {
+/** Return the local URI of the API's response at `path`, which is cached under `cacheKey`. */
+export function downloadApiFile(
+  path: string,
+  file: { cacheKey: string; name: string },
+): Promise<string> {
   const { apiUrl, fileStorage } = getServices();
-  if (useOutboxStore.getState().items.some((item) => item.id === id)) {
-    return fileStorage.getRetainedUri(id);
-  }
   return fileStorage.downloadFile({
-    cacheKey: id,
-    name: filename,
-    url: `${apiUrl}/attachments/${id}`,
+    ...file,
+    url: apiUrl + path,
     getHeaders: async () => ({ Authorization: `Bearer ${await getValidAccessToken()}` }),
   });
+}
+
+/** Return a local URI of the attachment. The id of an outbox item refers to its queued file. */
+export function getAttachmentUri({ id, filename = 'file' }: AttachmentReference): Promise<string> {
+  if (useOutboxStore.getState().items.some((item) => item.id === id)) {
+    return getServices().fileStorage.getRetainedUri(id);
+  }
+  return downloadApiFile(`/attachments/${id}`, { cacheKey: id, name: filename });
 }
 
 async function downloadForExport(attachment: ExportableAttachment): Promise<ExportableFile> {

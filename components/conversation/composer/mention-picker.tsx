@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/components/ui/avatar';
+import { ColleagueAvatar } from '@/components/team/colleague-avatar';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -49,7 +49,7 @@ export function MentionPicker({
               <Divider inset={index === 0 ? 0 : 56} />
               <SettingsRow
                 role="menuitem"
-                leading={<Avatar personId={user.id} name={user.name} size={32} />}
+                leading={<ColleagueAvatar user={user} size={32} />}
                 title={user.name}
                 value={t(`common.roles.${user.role}`)}
                 hasChevron={false}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Avatar } from '@/components/ui/avatar';
+import { ColleagueAvatar } from '@/components/team/colleague-avatar';
 import { Chip } from '@/components/ui/chip';
 import type { ConversationResponse } from '@/lib/api/generated';
 import { useColleague } from '@/lib/directory/directory-store';
@@ -28,7 +28,7 @@ export function AssigneeChip({ conversation }: AssigneeChipProps) {
         <Chip
           label={getFirstName(assignee.name)}
           accessibilityLabel={t('conversation.assignedTo', { name: assignee.name })}
-          leading={<Avatar personId={assignee.id} name={assignee.name} size={22} />}
+          leading={<ColleagueAvatar user={assignee} size={22} />}
           hasDropdown
           onPress={openSheet}
         />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/ui/avatar';
+import { ColleagueAvatar } from '@/components/team/colleague-avatar';
 import { OptionSheet, type Option } from '@/components/ui/option-sheet';
 import { useSessionUser } from '@/hooks/use-session-user';
 import { showErrorToast } from '@/lib/api/error-messages';
@@ -22,10 +22,10 @@ export function AssigneeSheet({ conversation, onAssigned, ...sheetProps }: Assig
   const colleagues = users.filter((user) => user.isActive && user.id !== sessionUser.id);
 
   const options: Option<string | null>[] = [
-    ...[sessionUser, ...colleagues].map(({ id, name }) => ({
-      value: id,
-      title: id === sessionUser.id ? t('conversation.assignToMe') : name,
-      leading: <Avatar personId={id} name={name} size={32} />,
+    ...[sessionUser, ...colleagues].map((user) => ({
+      value: user.id,
+      title: user.id === sessionUser.id ? t('conversation.assignToMe') : user.name,
+      leading: <ColleagueAvatar user={user} size={32} />,
     })),
     { value: null, title: t('conversation.unassigned'), icon: 'account-off-outline' },
   ];

@@ -1,0 +1,6 @@
+/** Convert names by code to the options of a picker, sorted by name. */
+export function buildNameOptions(namesByCode: Record<string, string>) {
+  return Object.entries(namesByCode)
+    .map(([value, title]) => ({ value, title }))
+    .sort((first, second) => first.title.localeCompare(second.title));
+}

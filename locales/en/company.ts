@@ -1,0 +1,22 @@
+export const company = {
+  title: 'Company details',
+  shortTitle: 'Company',
+  loadFailed: 'Couldn’t load the company details',
+  emptyTitle: 'No company details yet',
+  emptyMessage: 'Your name, address and logo go at the top of every quote.',
+  add: 'Add company details',
+  heading: 'Shown on quotes',
+  footnote: 'Choose the details for each number under Numbers.',
+  unused: 'Not used by a number',
+  logo: 'Logo',
+  addLogo: 'Add logo',
+  changeLogo: 'Change logo',
+  legalName: 'Legal name',
+  address: 'Address',
+  vatNumber: 'VAT number (optional)',
+  bankAccount: 'Bank account (optional)',
+  deletion: {
+    title: 'Delete these details?',
+    message: 'Numbers that use them can’t send quotes until you choose other details.',
+  },
+};

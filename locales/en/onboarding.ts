@@ -1,0 +1,12 @@
+export const onboarding = {
+  welcome: 'Welcome, {{name}}',
+  introduction: 'Get {{name}} ready for its first customer.',
+  progress: '{{doneCount}} of {{stepCount}}',
+  start: 'Start',
+  doneStep: '{{title}}, done',
+  hide: 'Hide this checklist',
+  number: { title: 'Link a business number', hint: 'Receive your WhatsApp messages here' },
+  hours: { title: 'Set opening hours', hint: 'For calls, the AI and notifications' },
+  company: { title: 'Add company details', hint: 'Needed to send quotes' },
+  team: { title: 'Invite your team', hint: 'Share the inbox and the calls' },
+};
