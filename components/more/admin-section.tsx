@@ -10,6 +10,8 @@ import { AdminTile } from './admin-tile';
 
 const TILES = [
   { route: 'OpeningHours', icon: 'clock-outline', labelKey: 'hours.shortTitle' },
+  { route: 'Templates', icon: 'text-box-outline', labelKey: 'templates.title' },
+  { route: 'Broadcasts', icon: 'bullhorn-outline', labelKey: 'broadcasts.title' },
   { route: 'Labels', icon: 'tag-outline', labelKey: 'labels.title' },
 ] as const;
 
