@@ -9,9 +9,12 @@ import { spacing } from '@/constants/theme';
 import { AdminTile } from './admin-tile';
 
 const TILES = [
+  { route: 'Numbers', icon: 'phone-settings-outline', labelKey: 'numbers.title' },
   { route: 'OpeningHours', icon: 'clock-outline', labelKey: 'hours.shortTitle' },
   { route: 'Templates', icon: 'text-box-outline', labelKey: 'templates.title' },
   { route: 'Broadcasts', icon: 'bullhorn-outline', labelKey: 'broadcasts.title' },
+  { route: 'Team', icon: 'account-group-outline', labelKey: 'team.title' },
+  { route: 'Companies', icon: 'office-building-outline', labelKey: 'company.shortTitle' },
   { route: 'Labels', icon: 'tag-outline', labelKey: 'labels.title' },
 ] as const;
 
