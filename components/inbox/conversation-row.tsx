@@ -7,7 +7,6 @@ import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
-import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import { useSessionUser } from '@/hooks/use-session-user';
 import type { ConversationResponse } from '@/lib/api/generated';
@@ -49,54 +48,50 @@ export const ConversationRow = memo(function ConversationRow({
   const actions = listRowActions(conversation, () => onAssign(conversation));
 
   return (
-    <SwipeableRow itemId={conversationId} actions={actions}>
-      <Touchable
-        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
-        }
-        onPress={() => navigation.navigate('Conversation', { conversationId })}
-        style={styles.row}
-      >
-        <Avatar personId={contact.id} name={contact.name} size={AVATAR_SIZE} channel="whatsapp" />
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <AppText
-              variant="titleMedium"
-              weight={isUnread ? 'bold' : 'semibold'}
-              numberOfLines={1}
-              style={styles.name}
-            >
-              {formatContactName(contact)}
-            </AppText>
-            <AppText
-              variant="labelMedium"
-              weight={isUnread ? 'semibold' : 'regular'}
-              color={isUnread ? 'accent' : 'onSurfaceSubtle'}
-            >
-              {formatListTimestamp(conversation.lastActivityAt, today)}
-            </AppText>
-          </View>
-          <View style={styles.line}>
-            <RowPreview conversation={conversation} />
-            {!hasLabels && <RowAssignee assigneeId={assigneeId} />}
-            {conversation.unreadMentionUserIds.includes(sessionUserId) && (
-              <Icon name="at" size={18} color="accent" accessibilityLabel={t('thread.mentioned')} />
-            )}
-            {isUnread && (
-              <View role="img" aria-label={t('inbox.unread', { count: unreadCount })}>
-                <CountBadge count={unreadCount} />
-              </View>
-            )}
-          </View>
-          {hasLabels && (
-            <View style={styles.line}>
-              <RowLabels labelIds={labelIds} />
-              <RowAssignee assigneeId={assigneeId} />
+    <SwipeableRow
+      itemId={conversationId}
+      actions={actions}
+      onPress={() => navigation.navigate('Conversation', { conversationId })}
+      style={styles.row}
+    >
+      <Avatar personId={contact.id} name={contact.name} size={AVATAR_SIZE} channel="whatsapp" />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText
+            variant="titleMedium"
+            weight={isUnread ? 'bold' : 'semibold'}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {formatContactName(contact)}
+          </AppText>
+          <AppText
+            variant="labelMedium"
+            weight={isUnread ? 'semibold' : 'regular'}
+            color={isUnread ? 'accent' : 'onSurfaceSubtle'}
+          >
+            {formatListTimestamp(conversation.lastActivityAt, today)}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <RowPreview conversation={conversation} />
+          {!hasLabels && <RowAssignee assigneeId={assigneeId} />}
+          {conversation.unreadMentionUserIds.includes(sessionUserId) && (
+            <Icon name="at" size={18} color="accent" accessibilityLabel={t('thread.mentioned')} />
+          )}
+          {isUnread && (
+            <View role="img" aria-label={t('inbox.unread', { count: unreadCount })}>
+              <CountBadge count={unreadCount} />
             </View>
           )}
         </View>
-      </Touchable>
+        {hasLabels && (
+          <View style={styles.line}>
+            <RowLabels labelIds={labelIds} />
+            <RowAssignee assigneeId={assigneeId} />
+          </View>
+        )}
+      </View>
     </SwipeableRow>
   );
 });

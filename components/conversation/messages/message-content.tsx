@@ -31,6 +31,8 @@ export function MessageContent({ message }: MessageContentProps) {
     case 'activity':
       return <ActivityLine message={message} />;
     default:
+      // A kind without a case fails the type check. A kind from a newer server gets the placeholder.
+      message.kind satisfies 'unsupported';
       return <UnsupportedMessage message={message} />;
   }
 }

@@ -32,8 +32,12 @@ export function MessageList({
 }: MessageListProps) {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const { listRef, isScrolledUp, handleLoad, handleScroll, handleLayout, scrollToLatest } =
-    useThreadScroll(messages, focusedMessageId);
+  const focusedIndex = messages.findIndex(({ id }) => id === focusedMessageId);
+  const hasFocusedMessage = focusedIndex >= 0;
+  const { listRef, isScrolledUp, handleScroll, handleLayout, scrollToLatest } = useThreadScroll(
+    messages,
+    !hasFocusedMessage,
+  );
 
   function getDayHeading({ createdAt }: MessageResponse, index: number) {
     const previousMessage = messages[index - 1];
@@ -44,6 +48,9 @@ export function MessageList({
   return (
     <View onLayout={handleLayout} style={styles.container}>
       <FlashList
+        // initialScrollIndex applies only on mount, and a cached page may lack the message.
+        key={String(hasFocusedMessage)}
+        initialScrollIndex={hasFocusedMessage ? focusedIndex : undefined}
         ref={listRef}
         testID="message-list"
         data={messages}
@@ -73,7 +80,6 @@ export function MessageList({
         }
         onStartReached={olderPageLoader?.reload}
         onStartReachedThreshold={0.5}
-        onLoad={handleLoad}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
       />

@@ -8,8 +8,9 @@ import { useOutboxItem } from '@/lib/outbox/outbox-store';
 const SCROLLED_UP_DISTANCE = 200;
 
 /** Keep the latest message visible when the user sends one or the keyboard resizes the list. */
-export function useThreadScroll(messages: MessageResponse[], focusedMessageId?: string) {
+export function useThreadScroll(messages: MessageResponse[], startsAtEnd: boolean) {
   const listRef = useRef<FlashListRef<MessageResponse>>(null);
+  const isAtEnd = useRef(startsAtEnd);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const lastOutboxItemId = useOutboxItem(messages.at(-1)?.id ?? '')?.id;
 
@@ -17,25 +18,20 @@ export function useThreadScroll(messages: MessageResponse[], focusedMessageId?: 
     if (lastOutboxItemId) listRef.current?.scrollToEnd({ animated: true });
   }, [lastOutboxItemId]);
 
-  function handleLoad() {
-    const index = messages.findIndex(({ id }) => id === focusedMessageId);
-    if (index >= 0)
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  }
-
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsScrolledUp(distanceToEnd > SCROLLED_UP_DISTANCE);
+    isAtEnd.current = distanceToEnd <= SCROLLED_UP_DISTANCE;
+    setIsScrolledUp(!isAtEnd.current);
   }
 
   function handleLayout() {
-    if (!isScrolledUp) listRef.current?.scrollToEnd({ animated: false });
+    if (isAtEnd.current) listRef.current?.scrollToEnd({ animated: false });
   }
 
   function scrollToLatest() {
     listRef.current?.scrollToEnd({ animated: true });
   }
 
-  return { listRef, isScrolledUp, handleLoad, handleScroll, handleLayout, scrollToLatest };
+  return { listRef, isScrolledUp, handleScroll, handleLayout, scrollToLatest };
 }
