@@ -19,3 +19,7 @@ def test_amount_has_the_same_value_in_every_notation(amount, locale):
 
 def test_list_markers_are_not_amounts():
     assert extract_numbers("1. Open the valve\n2) Fill to 1.5 bar") == {Decimal("1.5")}
+
+
+def test_typed_space_separates_thousands():
+    assert extract_numbers("1 640,00") == {1640}

@@ -11,15 +11,11 @@ CSV_DELIMITERS = "\t;|,"
 def format_table(table: Iterable[Sequence[object]]) -> str:
     rows = [[_format_cell(cell) for cell in row] for row in table]
     rows = [row for row in rows if any(row)]
-    usual_cell_count = _get_mode([_count_filled_cells(row) for row in rows])
-    headings: list[str] | None = None
-    lines = []
-    for row in rows:
-        # Shorter rows above the headings are titles.
-        if headings is None and _count_filled_cells(row) >= max(usual_cell_count - 1, 2):
-            headings = row if all(cell[0].isalpha() for cell in row if cell) else []
-        lines.append(_format_row(row, [] if row is headings else headings or []))
-    return "\n".join(lines)
+    heading_index = _find_heading_index(rows)
+    return "\n".join(
+        _format_row(row, rows[heading_index] if index > heading_index else [])
+        for index, row in enumerate(rows)
+    )
 
 
 def parse_csv(text: str) -> list[list[str]]:
@@ -27,6 +23,19 @@ def parse_csv(text: str) -> list[list[str]]:
     lines = text.splitlines(keepends=True)
     tables = (list(csv.reader(lines, delimiter=delimiter)) for delimiter in CSV_DELIMITERS)
     return max(tables, key=_count_regular_rows)
+
+
+def _find_heading_index(rows: list[list[str]]) -> int:
+    """Return the last row of words up to the first full row, or len(rows) if there is none."""
+    full_cell_count = _get_mode([_count_filled_cells(row) for row in rows])
+    heading_index = len(rows)
+    for index, row in enumerate(rows):
+        cell_count = _count_filled_cells(row)
+        if cell_count > 1 and all(cell[0].isalpha() for cell in row if cell):
+            heading_index = index
+        if cell_count >= max(full_cell_count, 2):
+            break
+    return heading_index
 
 
 def _format_row(row: list[str], headings: list[str]) -> str:
