@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import { AdminGuard } from '@/components/more/admin-guard';
 
 import { accountScreens } from './routes/account';
+import { adminKnowledgeScreens, agendaScreens } from './routes/assistant';
 import { authGroups, createEntryGuard, sessionIndependentScreens } from './routes/auth';
 import { inboxScreens } from './routes/inbox';
 import { adminTemplateScreens, sendScreens } from './routes/sends';
@@ -26,6 +27,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...inboxScreens,
+        ...agendaScreens,
         ...sendScreens,
         ...accountScreens,
         ...settingsScreens,
@@ -37,6 +39,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         ...adminSettingsScreens,
         ...adminTemplateScreens,
+        ...adminKnowledgeScreens,
       },
     },
     SessionIndependent: { screens: sessionIndependentScreens },

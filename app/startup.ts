@@ -13,6 +13,7 @@ import { startProfileSync } from '@/lib/session/profile-sync';
 import { useSessionStore } from '@/lib/session/session-store';
 import { startAppearanceSync, useAppearanceStore } from '@/lib/theme/appearance-store';
 import { useDraftStore } from '@/lib/threads/draft-store';
+import { startUntranslatedPrompt } from '@/lib/translation/untranslated-prompt';
 
 /** Register `services` and load the stored state that the first screen needs. */
 export async function initializeApp(services: Services): Promise<void> {
@@ -37,6 +38,7 @@ export function startSubscriptions(): () => void {
       startCacheSaving,
       startContactErasure,
       startDirectorySync,
+      startUntranslatedPrompt,
       startOutboxSending,
       startPushRegistration,
       startConnection,

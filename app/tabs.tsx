@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { AgendaScreen } from '@/components/agenda/agenda-screen';
 import { InboxScreen } from '@/components/inbox/inbox-screen';
 import { InboxTabBadge } from '@/components/inbox/inbox-tab-badge';
 import { MoreScreen } from '@/components/more/more-screen';
@@ -18,6 +19,14 @@ export const Tabs = createBottomTabNavigator({
         icon: 'inbox-outline',
         activeIcon: 'inbox',
         badge: <InboxTabBadge />,
+      }),
+    },
+    Agenda: {
+      screen: AgendaScreen,
+      options: createTabOptions({
+        titleKey: 'agenda.title',
+        icon: 'calendar-check-outline',
+        activeIcon: 'calendar-check',
       }),
     },
     More: {

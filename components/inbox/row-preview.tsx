@@ -6,9 +6,11 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { spacing, type ColorToken } from '@/constants/theme';
 import { useColleagueName } from '@/hooks/use-colleague-name';
+import { useSessionUser } from '@/hooks/use-session-user';
 import type { ConversationResponse, MessageStatus } from '@/lib/api/generated';
 import { useOutboxStore } from '@/lib/outbox/outbox-store';
 import { getPendingMessage } from '@/lib/outbox/pending-message';
+import { getReaderText } from '@/lib/translation/message-texts';
 
 import { getPreviewContent } from './preview-content';
 
@@ -31,7 +33,11 @@ export function RowPreview({ conversation }: RowPreviewProps) {
   const message = outboxItem ? getPendingMessage(outboxItem) : conversation.lastMessage;
   const authorName = useColleagueName(message?.authorId);
 
-  const content = message && getPreviewContent(message);
+  const { language } = useSessionUser();
+  const content =
+    message && getPreviewContent({ ...message, body: getReaderText(message, language) });
+  const isFromAssistant = message?.authorType === 'ai';
+  const isTranslated = !isFromAssistant && Boolean(message?.translations?.[language]);
   const isStoredNote = message?.kind === 'note' && !outboxItem;
   const status = message?.direction === 'out' && !isStoredNote ? message.status : undefined;
   const isUnread = conversation.unreadCount > 0;
@@ -63,6 +69,15 @@ export function RowPreview({ conversation }: RowPreviewProps) {
   return (
     <View style={styles.container}>
       {status && <StatusIcon status={status} color={STATUS_COLORS[status]} />}
+      {isFromAssistant && <Icon name="creation" size={15} color="accent" />}
+      {isTranslated && (
+        <Icon
+          name="translate"
+          size={15}
+          color="onSurfaceSubtle"
+          accessibilityLabel={t('translation.translated')}
+        />
+      )}
       {content?.icon && (
         <Icon name={content.icon} size={15} color={content.iconColor ?? 'onSurfaceSubtle'} />
       )}

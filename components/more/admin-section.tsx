@@ -11,6 +11,7 @@ import { AdminTile } from './admin-tile';
 const TILES = [
   { route: 'Numbers', icon: 'phone-settings-outline', labelKey: 'numbers.title' },
   { route: 'OpeningHours', icon: 'clock-outline', labelKey: 'hours.shortTitle' },
+  { route: 'Knowledge', icon: 'book-open-variant', labelKey: 'knowledge.title' },
   { route: 'Templates', icon: 'text-box-outline', labelKey: 'templates.title' },
   { route: 'Broadcasts', icon: 'bullhorn-outline', labelKey: 'broadcasts.title' },
   { route: 'Team', icon: 'account-group-outline', labelKey: 'team.title' },

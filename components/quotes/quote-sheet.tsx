@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { AiQuoteRow } from '@/components/assistant/ai-quote-row';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { ListSkeleton } from '@/components/ui/list-skeleton';
@@ -10,6 +11,7 @@ import { Section } from '@/components/ui/section';
 import { SettingsRow } from '@/components/ui/settings-row';
 import type { QuoteResponse } from '@/lib/api/generated';
 import { listQuotesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useIsFeatureEnabled } from '@/lib/directory/directory-store';
 import { formatShortDate } from '@/lib/format/dates';
 import { formatMoney } from '@/lib/quotes/decimals';
 import { useInvalidateOnEvents } from '@/lib/realtime/query-invalidation';
@@ -21,6 +23,7 @@ type QuoteSheetProps = { conversationId: string; isVisible: boolean; onDismiss: 
 export function QuoteSheet({ conversationId, isVisible, onDismiss }: QuoteSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasAiQuotes = useIsFeatureEnabled('aiQuotes');
   const options = listQuotesOptions({ path: { conversation_id: conversationId } });
   const query = useQuery({ ...options, enabled: isVisible });
   const quotes = query.data?.items ?? [];
@@ -36,6 +39,7 @@ export function QuoteSheet({ conversationId, isVisible, onDismiss }: QuoteSheetP
     <BottomSheet title={t('quotes.title')} isVisible={isVisible} onDismiss={onDismiss}>
       <RowGroup>
         <SettingsRow icon="plus" title={t('quotes.create')} onPress={() => openQuote()} />
+        {hasAiQuotes && <AiQuoteRow conversationId={conversationId} onDrafted={openQuote} />}
       </RowGroup>
       <ErrorBanner title={t('quotes.listFailed')} error={query.error} onRetry={query.refetch} />
       {query.isPending && <ListSkeleton rowCount={1} />}

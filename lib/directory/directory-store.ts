@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type {
+  CapabilitiesResponse,
   FeatureKey,
   FeatureResponse,
   LabelResponse,
@@ -12,6 +13,7 @@ import { registerCache } from '@/lib/cache/persistence';
 
 type DirectoryState = {
   organisation?: OrganisationResponse;
+  capabilities?: CapabilitiesResponse;
   /** Includes deactivated users, whose names still appear on their messages. */
   users: UserResponse[];
   numbers: NumberResponse[];

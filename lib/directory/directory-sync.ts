@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 
 import {
+  getCapabilitiesOptions,
   getOrganisationOptions,
   getOrganisationQueryKey,
   listFeaturesOptions,
@@ -23,6 +24,9 @@ import { useDirectoryStore } from './directory-store';
  */
 export function startDirectorySync(): () => void {
   const stopFunctions = [
+    new QueryObserver(queryClient, getCapabilitiesOptions()).subscribe(({ data }) => {
+      if (data) useDirectoryStore.setState({ capabilities: data });
+    }),
     new QueryObserver(queryClient, getOrganisationOptions()).subscribe(({ data }) => {
       if (data) useDirectoryStore.setState({ organisation: data });
     }),

@@ -4,6 +4,7 @@ import type { LocalFile } from '@/lib/device/file-storage';
 import { getServices } from '@/lib/device/services';
 import { getSessionUser } from '@/lib/session/session-store';
 import { getDraftKey, getDraftText, setDraftText } from '@/lib/threads/draft-store';
+import { getTargetLanguage } from '@/lib/translation/outbox-translation';
 
 import {
   removeOutboxItem,
@@ -18,7 +19,9 @@ async function storeItem(fields: Omit<OutboxItem, 'authorId' | 'createdAt'>): Pr
   const authorId = getSessionUser()?.id;
   if (!authorId)
     throw new Error(`No user is signed in to write to conversationId=${fields.conversationId}`);
-  const item = { ...fields, authorId, createdAt: new Date().toISOString() };
+  const isFreeText = fields.content.kind === 'text' || fields.content.kind === 'media';
+  const targetLanguage = isFreeText ? getTargetLanguage(fields.conversationId) : undefined;
+  const item = { ...fields, authorId, targetLanguage, createdAt: new Date().toISOString() };
   const storageWrite = useOutboxStore.setState(({ items }) => ({ items: [...items, item] }));
   // If the storage is full, the item is still sent from memory.
   await Promise.allSettled([storageWrite]);

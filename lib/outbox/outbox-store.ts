@@ -28,6 +28,10 @@ export type OutboxItem = {
   file?: Omit<LocalFile, 'uri'>;
   /** Set once `file` has been uploaded. */
   attachmentId?: string;
+  /** Set if the body must be translated before it is sent. */
+  targetLanguage?: string;
+  /** Set once the body has been translated. */
+  translatedFields?: { body: string; bodyOriginal?: string; langOriginal?: string };
   /** Set when the server refused the item. It is then sent again only if the user retries it. */
   errorCode?: ApiErrorCode;
 };

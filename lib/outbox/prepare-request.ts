@@ -1,3 +1,5 @@
+import { translateOutboxItem } from '@/lib/translation/outbox-translation';
+
 import { uploadOutboxFile } from './outbox-files';
 import type { MessageRequest, OutboxItem } from './outbox-store';
 
@@ -18,8 +20,9 @@ export async function prepareRequest(item: OutboxItem): Promise<MessageRequest> 
       attachmentId: file && (await uploadOutboxFile(item)),
     };
   }
+  const translatedFields = await translateOutboxItem(item);
   if (content.kind === 'media' || (content.kind === 'note' && file)) {
-    return { ...content, id, attachmentId: await uploadOutboxFile(item) };
+    return { ...content, ...translatedFields, id, attachmentId: await uploadOutboxFile(item) };
   }
-  return { ...content, id };
+  return { ...content, ...translatedFields, id };
 }

@@ -21,8 +21,10 @@ class ContactData(BaseModel, extra="forbid"):
 class MessageData(BaseModel, extra="forbid"):
     # In a format of SeedContext.parse_time.
     time: str
-    # "customer", or a key in dev/accounts.json.
+    # "customer", "ai", or a key in dev/accounts.json.
     author: str
+    # The title of the knowledge source that the assistant cites.
+    source: str | None = None
     kind: MessageKind = MessageKind.TEXT
     body: str
     # The body in English. For a reply, this is what the author wrote.

@@ -1,5 +1,7 @@
 """Messages with a past time. Unlike the messages service, this records no event and no job."""
 
+from sqlalchemy import select
+
 from crewline.conversations.message_types import (
     AuthorType,
     MessageDirection,
@@ -7,6 +9,8 @@ from crewline.conversations.message_types import (
     MessageStatus,
 )
 from crewline.conversations.models import Conversation, Mention
+from crewline.knowledge.models import KnowledgeSource
+from crewline.messages.content import SourceReference
 from crewline.messages.models import DeliveryErrorCode, Message
 from crewline.messages.service import build_preview
 from dev.seed.context import SeedContext
@@ -31,15 +35,18 @@ def build_message(context: SeedContext, conversation: Conversation, data: Messag
         message.direction = MessageDirection.IN
         message.author_type = AuthorType.CUSTOMER
         message.provider_sent_at = message.created_at
-        if data.english:
-            message.lang_original = conversation.contact.language
-            message.translations = {"en": data.english}
+    elif data.author == "ai":
+        message.direction = MessageDirection.OUT
+        message.author_type = AuthorType.AI
     else:
         message.direction = MessageDirection.OUT
         message.author_type = AuthorType.USER
         message.author_id = context.users[data.author].id
         message.body_original = data.english
         message.lang_original = "en" if data.english else None
+    if data.english and message.author_id is None:
+        message.lang_original = conversation.contact.language
+        message.translations = {"en": data.english}
     return message
 
 
@@ -48,6 +55,9 @@ async def append_message(
 ) -> Message:
     """Add the newest message of `conversation`. Customer messages are unread until a reply."""
     message = build_message(context, conversation, data)
+    if data.source is not None:
+        source = await context.session.scalar(select(KnowledgeSource).filter_by(title=data.source))
+        message.sources = [SourceReference.model_validate(source)]
     context.session.add(message)
     await context.session.flush()
 

@@ -11,9 +11,9 @@ from crewline.domains import load_metadata
 from crewline.runtime.context import ServerContext
 from crewline.users.models import User
 from dev.providers import create_dev_providers
+from dev.seed.attachments import seed_attachments
 from dev.seed.callbacks import seed_callbacks
 from dev.seed.companies import seed_companies
-from dev.seed.attachments import seed_attachments
 from dev.seed.context import SeedContext
 from dev.seed.conversations import seed_conversations
 from dev.seed.hours import seed_hours
@@ -33,9 +33,9 @@ SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_hours,
     seed_companies,
     seed_labels,
+    seed_knowledge,
     seed_conversations,
     seed_attachments,
-    seed_knowledge,
     seed_callbacks,
     seed_templates,
     seed_quotes,

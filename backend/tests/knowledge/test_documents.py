@@ -13,7 +13,9 @@ PRICE_LISTS = {
     "EXCEL.CSV": lambda: (
         "\ufeffPrices;\r\n;\r\nItem;Price\r\nKit, flue;9,50\r\nThermostat;189\r\n".encode()
     ),
-    "grouped.csv": lambda: b"Product,Sales,\nItem,Price,Unit\nKit,9,each\nThermostat,189,\nCap,1,each",
+    "grouped.csv": lambda: (
+        b"Product,Sales,\nItem,Price,Unit\nKit,9,each\nThermostat,189,\nCap,1,each"
+    ),
     "prices.tsv": lambda: b"Item\tPrice\nThermostat\t189\n",
 }
 INVALID_DOCUMENTS = {

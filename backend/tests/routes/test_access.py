@@ -1,4 +1,3 @@
-
 from dev.settings import create_dev_settings
 from tests.routes.registry import load_operation_names
 from tests.routes.request_templates import build_templates

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TranslationHint } from '@/components/translation/translation-hint';
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
 import { spacing } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
@@ -54,7 +55,10 @@ export function Composer({ conversation }: ComposerProps) {
                 text={t('thread.note.hint')}
               />
             ) : (
-              <WindowHint remainingMinutes={remainingMinutes} />
+              <WindowHint
+                remainingMinutes={remainingMinutes}
+                fallback={<TranslationHint contactLanguage={conversation.contact.language} />}
+              />
             )}
           </View>
           {isNote || remainingMinutes > 0 ? (

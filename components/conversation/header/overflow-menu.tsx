@@ -24,6 +24,11 @@ export function OverflowMenu({ conversation }: OverflowMenuProps) {
       onPress: () => navigation.navigate('Contact', { conversationId }),
     },
     {
+      title: t('agenda.book'),
+      icon: 'calendar-plus',
+      onPress: () => navigation.navigate('CallbackEditor', { conversationId }),
+    },
+    {
       title: t('thread.markUnread'),
       icon: 'message-badge-outline',
       onPress() {

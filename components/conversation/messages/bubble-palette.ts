@@ -1,7 +1,7 @@
 import type { ColorToken } from '@/constants/theme';
 import type { MessageResponse } from '@/lib/api/generated';
 
-export type BubblePalette = Record<'fill' | 'border' | 'text' | 'subtleText', ColorToken>;
+export type BubblePalette = Record<'fill' | 'border' | 'text' | 'subtleText' | 'link', ColorToken>;
 
 const PALETTES = {
   incoming: {
@@ -9,22 +9,37 @@ const PALETTES = {
     border: 'outlineVariant',
     text: 'onSurface',
     subtleText: 'onSurfaceSubtle',
+    link: 'accent',
   },
   outgoing: {
     fill: 'primary',
     border: 'primary',
     text: 'onPrimary',
     subtleText: 'onPrimarySubtle',
+    link: 'onPrimary',
+  },
+  assistant: {
+    fill: 'primaryContainer',
+    border: 'primaryOutline',
+    text: 'onSurface',
+    subtleText: 'onSurfaceVariant',
+    link: 'accent',
   },
   failed: {
     fill: 'errorContainer',
     border: 'errorContainer',
     text: 'onSurface',
     subtleText: 'error',
+    link: 'error',
   },
 } satisfies Record<string, BubblePalette>;
 
-export function getBubblePalette({ direction, status }: MessageResponse): BubblePalette {
+export function getBubblePalette({
+  direction,
+  status,
+  authorType,
+}: MessageResponse): BubblePalette {
   if (direction === 'in') return PALETTES.incoming;
-  return status === 'failed' ? PALETTES.failed : PALETTES.outgoing;
+  if (status === 'failed') return PALETTES.failed;
+  return authorType === 'ai' ? PALETTES.assistant : PALETTES.outgoing;
 }

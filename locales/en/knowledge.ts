@@ -1,0 +1,38 @@
+import type { KnowledgeErrorCode } from '@/lib/api/generated';
+
+export const knowledge = {
+  title: 'Knowledge',
+  loadFailed: 'Couldn’t load your knowledge',
+  emptyTitle: 'Teach the AI assistant',
+  emptyMessage: 'Add your website, a price list or a note. The AI answers only from what you add.',
+  sources: 'Sources',
+  readyCount: '{{ready}} of {{total}} ready',
+  add: 'Add a source',
+  kinds: { website: 'Website', document: 'Document', note: 'Note' },
+  statuses: { pending: 'Reading', ready: 'Ready', error: 'Error' },
+  updated: 'updated {{date}}',
+  uploading: 'Uploading',
+  documentLimits: 'Choose a PDF, Word, Excel, CSV or text file of up to 25 MB.',
+  reindex: 'Read again',
+  deleteQuestion: 'Delete “{{title}}”?',
+  deleteMessage: 'The AI will stop using it.',
+  editor: {
+    url: 'Website address',
+    urlHint: 'We read up to 200 pages, and check them again every week.',
+    invalidUrl: 'Enter an address like yourfirm.com',
+    title: 'Title',
+    content: 'What the AI should know',
+    contentHint: 'Customers can be told anything you write here.',
+  },
+  errors: {
+    no_text: 'No readable text found. Scans and photos can’t be read.',
+    password_protected: 'It has a password. Add a copy without one.',
+    unreadable_file: 'The file is damaged. Save it again and add that copy.',
+    not_utf8: 'Save it as “CSV UTF-8” or as an Excel file, and add that copy.',
+    too_much_content: 'It’s too long. The limit is 2,000 pages.',
+    website_unreachable: 'The website couldn’t be reached. Check the address.',
+    website_not_public: 'This address isn’t on the public internet.',
+    website_redirects_elsewhere: 'It forwards to another website. Enter that address instead.',
+    blocked_by_robots: 'The website’s robots.txt doesn’t allow reading it.',
+  } satisfies Record<KnowledgeErrorCode, string>,
+};
