@@ -22,7 +22,10 @@ REQUEST_BODIES = {
     "update_company_details": [COMPANY],
     "create_shift": [SHIFT],
     "update_shift": [SHIFT],
-    "update_number": [{"companyDetailsId": Id("company_details_id")}],
+    "update_number": [
+        {"companyDetailsId": Id("company_details_id")},
+        {"outOfHoursTemplateId": Id("text_template_id")},
+    ],
 }
 
 

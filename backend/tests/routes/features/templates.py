@@ -67,4 +67,5 @@ ID_FACTORIES = {
     "document_template_id": lambda tenant: create_template(tenant, "DOCUMENT"),
     "scheduled_message_id": create_scheduled_message,
     "template_id": create_template,
+    "text_template_id": lambda tenant: create_template(tenant, "TEXT"),
 }
