@@ -3,6 +3,7 @@ import { navigateBack } from './support/inbox';
 import { seededPassword, signIn, submitSignInForm } from './support/session';
 import {
   addVirtualAuthenticator,
+  choosePhoto,
   openMailedLink,
   openMoreEntry,
   pressButton,
@@ -42,6 +43,21 @@ test.describe('an admin without 2FA', () => {
 
     await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
   });
+});
+
+test('a saved profile has its new photo and language', async ({ page, organisation, agentApi }) => {
+  await signIn(page, organisation.agent);
+  await openMoreEntry(page, organisation.agent.name);
+
+  await choosePhoto(page, 'photo');
+  await pressButton(page, /^Language/);
+  await page.getByRole('searchbox').fill('polish');
+  await page.getByRole('radio', { name: 'Polish' }).click();
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => agentApi.get('/me'))
+    .toMatchObject({ language: 'pl', avatarId: expect.any(String) });
 });
 
 test('a registered passkey signs in', async ({ page, organisation }) => {

@@ -2,6 +2,7 @@ import { expect, test } from './support/fixtures';
 import { getConversationRow, navigateBack, openConversation } from './support/inbox';
 import { signIn } from './support/session';
 import {
+  choosePhoto,
   confirmDialog,
   openMoreEntry,
   pressButton,
@@ -30,6 +31,49 @@ test.describe('an empty organisation', () => {
     );
     await expect(page.getByRole('button', { name: 'Set opening hours, done' })).toBeVisible();
     await expect(page.getByText('No conversations in this folder')).toBeVisible();
+  });
+});
+
+test.describe('a list shows the saved', () => {
+  test.beforeEach(({ page, organisation }) => signIn(page, organisation.admin));
+
+  test('company details', async ({ page }) => {
+    await openMoreEntry(page, 'Company');
+    await pressButton(page, 'Add');
+    await choosePhoto(page, 'logo');
+    await page.getByLabel('Legal name').fill('Brouwer B.V.');
+    await page.getByLabel('Address').fill('Markt 1\nVenlo');
+    await pressButton(page, 'Save');
+
+    await expect(page.getByRole('button', { name: 'Brouwer B.V. Service' })).toBeVisible();
+  });
+
+  test('holiday', async ({ page }) => {
+    await openMoreEntry(page, 'Hours');
+    await pressButton(page, 'Add holiday');
+    await page.getByLabel('Name (optional)').fill('Team outing');
+    await pressButton(page, 'Save');
+
+    await expect(page.getByRole('button', { name: 'Team outing' })).toBeVisible();
+  });
+
+  test('shift', async ({ page, organisation }) => {
+    await openMoreEntry(page, 'On call');
+    await pressButton(page, 'Add shift');
+    await pressButton(page, 'Save');
+
+    await expect(
+      page.getByRole('button', { name: `${organisation.admin.name} Today` }),
+    ).toBeVisible();
+  });
+
+  test('number name', async ({ page }) => {
+    await openMoreEntry(page, 'Numbers');
+    await pressButton(page, /^Service/);
+    await page.getByLabel('Name (optional)').fill('Repairs');
+    await pressButton(page, 'Save');
+
+    await expect(page.getByRole('button', { name: 'Repairs' })).toBeVisible();
   });
 });
 

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
@@ -33,7 +32,7 @@ const profileSchema = z.object({
 export function ProfileScreen() {
   const { t } = useTranslation();
   const user = useSessionUser();
-  const [languageOptions] = useState(listLanguageOptions);
+  const languageOptions = listLanguageOptions();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: { name: user.name, language: user.language, avatarId: user.avatarId },

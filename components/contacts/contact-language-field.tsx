@@ -10,7 +10,7 @@ type ContactLanguageFieldProps = { value: string; onChange: (languageCode: strin
 export function ContactLanguageField({ value, onChange }: ContactLanguageFieldProps) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [options] = useState(listLanguageOptions);
+  const options = listLanguageOptions();
 
   return (
     <>

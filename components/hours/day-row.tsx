@@ -70,7 +70,7 @@ export function DayRow({ weekday, intervals, onChange }: DayRowProps) {
           color={isOpen ? 'onSurface' : 'onSurfaceSubtle'}
           style={styles.name}
         >
-          {width / fontScale < MIN_WIDTH_FOR_FULL_NAME ? formatWeekday(weekday, 'EEE') : day}
+          {width / fontScale < MIN_WIDTH_FOR_FULL_NAME ? formatWeekday(weekday, 'short') : day}
         </AppText>
         {!isOpen && (
           <AppText variant="bodySmall" color="onSurfaceSubtle" style={styles.status}>

@@ -14,6 +14,11 @@ import type { TotpSetupResponse } from '@/lib/api/generated';
 import { copyText } from '@/lib/feedback/clipboard';
 import { showToast } from '@/lib/feedback/toasts';
 
+/** Split `secret` into lines of four groups of four characters. */
+function formatSecret(secret: string): string {
+  return secret.replace(/.{16}(?=.)/g, '$&\n').replace(/\w{4}(?=\w)/g, '$& ');
+}
+
 type AuthenticatorCardProps = { setup: TotpSetupResponse };
 
 export function AuthenticatorCard({ setup: { secret, otpauthUrl } }: AuthenticatorCardProps) {
@@ -37,7 +42,7 @@ export function AuthenticatorCard({ setup: { secret, otpauthUrl } }: Authenticat
           weight="semibold"
           style={styles.secret}
         >
-          {secret.match(/.{1,4}/g)?.join(' ')}
+          {formatSecret(secret)}
         </AppText>
         <IconButton
           icon="content-copy"

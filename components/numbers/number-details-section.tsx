@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,8 +22,8 @@ type NumberDetailsSectionProps = {
 
 export function NumberDetailsSection({ control, number }: NumberDetailsSectionProps) {
   const { t } = useTranslation();
-  const [countryOptions] = useState(listCountryOptions);
-  const [languageOptions] = useState(listLanguageOptions);
+  const countryOptions = listCountryOptions();
+  const languageOptions = listLanguageOptions();
   const timezoneOptions = useTimezoneOptions(number.timezone);
   const companies = useQuery(listCompanyDetailsOptions()).data?.items ?? [];
   const companyOptions = [

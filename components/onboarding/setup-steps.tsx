@@ -41,7 +41,7 @@ function useHoursStep(): SetupStep {
   const navigation = useNavigation();
   const intervals = useQuery(getOpeningHoursOptions()).data?.items;
   useInvalidateOnEvents(['hours.updated'], getOpeningHoursQueryKey());
-  const dayNames = new Set(intervals?.map(({ weekday }) => formatWeekday(weekday, 'EEE')));
+  const dayNames = new Set(intervals?.map(({ weekday }) => formatWeekday(weekday, 'short')));
   return {
     icon: 'clock-outline',
     title: t('onboarding.hours.title'),

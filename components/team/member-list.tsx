@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { Tag } from '@/components/ui/tag';
 import type { UserResponse } from '@/lib/api/generated';
 
 import { ColleagueAvatar } from './colleague-avatar';
@@ -12,7 +10,6 @@ import { ColleagueAvatar } from './colleague-avatar';
 type MemberListProps = { title: string; users: UserResponse[] };
 
 export function MemberList({ title, users }: MemberListProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   if (users.length === 0) return null;
@@ -25,9 +22,6 @@ export function MemberList({ title, users }: MemberListProps) {
             leading={<ColleagueAvatar user={user} />}
             title={user.name}
             subtitle={user.email}
-            trailing={
-              user.role === 'admin' && <Tag tone="primary" label={t('common.roles.admin')} />
-            }
             onPress={() => navigation.navigate('Member', { userId: user.id })}
           />
         ))}

@@ -57,7 +57,13 @@ export function TeamScreen() {
               </RowGroup>
             </Section>
           )}
-          <MemberList title={t('team.members')} users={items.filter((user) => user.isActive)} />
+          {(['admin', 'agent'] as const).map((role) => (
+            <MemberList
+              key={role}
+              title={t(`team.members.${role}`)}
+              users={items.filter((user) => user.isActive && user.role === role)}
+            />
+          ))}
           <MemberList
             title={t('team.deactivated')}
             users={items.filter((user) => !user.isActive)}

@@ -17,6 +17,14 @@ export async function openMoreEntry(page: Page, entryName: string): Promise<void
   await pressButton(page, new RegExp(`^${entryName}(?! map)`));
 }
 
+export async function choosePhoto(page: Page, subject: 'photo' | 'logo'): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, `Add ${subject}`);
+  await page.getByRole('menuitem', { name: 'Choose from your photos' }).click();
+  await (await fileChooser).setFiles('assets/icon.png');
+  await expect(page.getByRole('button', { name: `Change ${subject}` })).toBeVisible();
+}
+
 export async function signOut(page: Page): Promise<void> {
   await openMoreEntry(page, 'Sign out');
   await confirmDialog(page, 'Sign out');

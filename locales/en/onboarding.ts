@@ -5,7 +5,7 @@ export const onboarding = {
   start: 'Start',
   doneStep: '{{title}}, done',
   hide: 'Hide this checklist',
-  number: { title: 'Link a business number', hint: 'Receive your WhatsApp messages here' },
+  number: { title: 'Link a business number', hint: 'For your WhatsApp messages' },
   hours: { title: 'Set opening hours', hint: 'For calls, the AI and notifications' },
   company: { title: 'Add company details', hint: 'Needed to send quotes' },
   team: { title: 'Invite your team', hint: 'Share the inbox and the calls' },

@@ -2,7 +2,7 @@ export const team = {
   title: 'Team',
   loadFailed: 'Couldn’t load your team',
   member: 'Team member',
-  members: 'Members',
+  members: { admin: 'Admins', agent: 'Agents' },
   deactivated: 'Deactivated',
   invite: 'Invite',
   role: 'Role',

@@ -7,7 +7,7 @@ export const onboarding: typeof english = {
   start: 'Start',
   doneStep: '{{title}}, klaar',
   hide: 'Deze checklist verbergen',
-  number: { title: 'Koppel een nummer', hint: 'Ontvang hier je WhatsApp-berichten' },
+  number: { title: 'Koppel een nummer', hint: 'Voor je WhatsApp-berichten' },
   hours: { title: 'Stel openingstijden in', hint: 'Voor oproepen, de AI en meldingen' },
   company: { title: 'Vul bedrijfsgegevens in', hint: 'Nodig om offertes te sturen' },
   team: { title: 'Nodig je team uit', hint: 'Deel de inbox en de oproepen' },

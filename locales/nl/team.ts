@@ -4,7 +4,7 @@ export const team: typeof english = {
   title: 'Team',
   loadFailed: 'Je team kon niet worden geladen',
   member: 'Teamlid',
-  members: 'Leden',
+  members: { admin: 'Beheerders', agent: 'Medewerkers' },
   deactivated: 'Gedeactiveerd',
   invite: 'Uitnodigen',
   role: 'Rol',

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.auth.passwords import hash_password
 from crewline.core.secrets import encrypt_secret
+from crewline.mfa.codes import generate_recovery_codes, hash_recovery_code
 from crewline.mfa.models import TotpCredential
 from crewline.organisations.models import Organisation
 from crewline.users.models import User
@@ -38,9 +39,18 @@ async def create_user(
     session.add(user)
     await session.flush()
     if account.mfa_enabled:
-        encrypted_secret = encrypt_secret(create_dev_settings(), load_accounts().totp_secret)
-        session.add(TotpCredential(user_id=user.id, encrypted_secret=encrypted_secret))
+        session.add(build_totp_credential(user))
     return user
+
+
+def build_totp_credential(user: User) -> TotpCredential:
+    settings = create_dev_settings()
+    code_hashes = [hash_recovery_code(settings, code) for code in generate_recovery_codes()]
+    return TotpCredential(
+        user_id=user.id,
+        encrypted_secret=encrypt_secret(settings, load_accounts().totp_secret),
+        recovery_code_hashes=code_hashes,
+    )
 
 
 async def seed_organisations(context: SeedContext) -> None:
