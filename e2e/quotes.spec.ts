@@ -4,8 +4,9 @@ import { subDays } from 'date-fns/subDays';
 import { expect, test } from './support/fixtures';
 import { getMessageRow, openConversation } from './support/inbox';
 import { readPdfText } from './support/pdf';
-import { fillFields, pressButton } from './support/sends';
+import { fillFields } from './support/sends';
 import { signIn, type Login } from './support/session';
+import { pressButton } from './support/settings';
 import { simulator } from './support/simulator';
 
 const PRINT_TIMEOUT = { timeout: 30_000 };

@@ -3,8 +3,9 @@ import { subDays } from 'date-fns/subDays';
 import { createCustomer } from './support/customer';
 import { expect, test } from './support/fixtures';
 import { openConversation } from './support/inbox';
-import { chooseTemplate, fillFields, openMoreEntry, pressButton } from './support/sends';
+import { chooseTemplate, fillFields } from './support/sends';
 import { signIn } from './support/session';
+import { openMoreEntry, pressButton } from './support/settings';
 import { simulator } from './support/simulator';
 
 const RECEIVED_TEXT = 'Hello Anna Weber, your service is due.';

@@ -48,7 +48,7 @@ export function BroadcastSummary({ broadcast }: BroadcastSummaryProps) {
       </RowGroup>
       <TemplatePreview
         template={{ header: '', body, footer: '', headerMediaKind: broadcast.attachment?.kind }}
-        values={{}}
+        values={{ name: t('broadcasts.form.contactName') }}
       />
     </>
   );

@@ -19,7 +19,7 @@ export function CountRow({ counts }: CountRowProps) {
           </AppText>
           <View style={styles.caption}>
             <Icon name={ICONS[tone]} size={15} color={tone} />
-            <AppText variant="labelMedium" color="onSurfaceVariant" style={styles.cell}>
+            <AppText variant="labelMedium" color="onSurfaceVariant">
               {label}
             </AppText>
           </View>
@@ -30,7 +30,7 @@ export function CountRow({ counts }: CountRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', padding: spacing.medium, paddingRight: spacing.xsmall },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small, padding: spacing.medium },
+  cell: { flexGrow: 1 },
   caption: { flexDirection: 'row', gap: spacing.xsmall },
 });

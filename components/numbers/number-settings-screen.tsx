@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { OutOfHoursSection } from '@/components/templates/out-of-hours-section';
 import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { ListSkeleton } from '@/components/ui/list-skeleton';
@@ -42,6 +43,7 @@ function NumberSettingsForm({ number }: NumberSettingsFormProps) {
       {number.status !== 'active' && <NumberProblem number={number} />}
       <AiModeSection control={control} />
       <NumberDetailsSection control={control} number={number} />
+      <OutOfHoursSection control={control} number={number} />
       {number.status !== 'unlinked' && <ConnectionSection numberId={number.id} />}
     </FormScreen>
   );

@@ -18,6 +18,7 @@ function getSettings(number: NumberResponse): NumberSettingsRequest {
     timezone: number.timezone,
     aiMode: number.aiMode,
     companyDetailsId: number.companyDetailsId,
+    outOfHoursTemplateId: number.outOfHoursTemplateId,
   };
 }
 

@@ -5,7 +5,8 @@ import { ContentTile } from '@/components/attachments/content-tile';
 import { Bubble } from '@/components/conversation/messages/bubble';
 import { BubbleFooter } from '@/components/conversation/messages/bubble-footer';
 import { BubbleInset } from '@/components/conversation/messages/bubble-inset';
-import { MessageText } from '@/components/conversation/messages/message-text';
+import { getBubblePalette } from '@/components/conversation/messages/bubble-palette';
+import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SettingsRow } from '@/components/ui/settings-row';
 import type { MessageResponse } from '@/lib/api/generated';
@@ -34,7 +35,8 @@ export function QuoteMessage({ message }: QuoteMessageProps) {
           </ContentTile>
         </BubbleInset>
       )}
-      <MessageText message={message} />
+      {/* MessageText would turn the quote's number into a phone link. */}
+      <AppText color={getBubblePalette(message).text}>{message.body}</AppText>
       <BubbleFooter message={message} />
     </Bubble>
   );

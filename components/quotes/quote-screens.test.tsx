@@ -81,7 +81,7 @@ test('without company details an admin gets a link to them', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Add' }));
 
-  expect(onNavigate).toHaveBeenCalledWith('NumberSettings', { numberId: 'number-service' });
+  expect(onNavigate).toHaveBeenCalledWith('CompanyEditor', {});
 });
 
 test('a closed window without a document template is explained', async () => {

@@ -1,9 +1,11 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/ui/button';
 import { useIsAdmin } from '@/hooks/use-is-admin';
 import type { QuoteDocumentResponse } from '@/lib/api/generated';
+import { listCompanyDetailsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useBusinessNumber } from '@/lib/directory/directory-store';
 import { selectDocumentTemplates } from '@/lib/templates/template-selection';
 import { useTemplates } from '@/lib/templates/template-store';
@@ -21,14 +23,21 @@ export function useSendBlocker(
   const isAdmin = useIsAdmin();
   const number = useBusinessNumber(numberId);
   const templates = useTemplates().data;
+  const companies = useQuery({
+    ...listCompanyDetailsOptions(),
+    enabled: isAdmin && !document.hasCompanyDetails,
+  }).data?.items;
+
+  function openCompanyDetails() {
+    if (companies?.length) navigation.navigate('NumberSettings', { numberId });
+    else navigation.navigate('CompanyEditor', {});
+  }
 
   if (!document.hasCompanyDetails) {
-    const onPress = () =>
-      navigation.dispatch(CommonActions.navigate('NumberSettings', { numberId }));
     return {
       title: t('quotes.preview.noCompany'),
       message: t(isAdmin ? 'quotes.preview.addCompany' : 'quotes.preview.askAdmin'),
-      action: isAdmin ? { label: t('common.add'), onPress } : undefined,
+      action: isAdmin ? { label: t('common.add'), onPress: openCompanyDetails } : undefined,
     };
   }
   if (isWindowOpen || !templates) return undefined;

@@ -1,10 +1,11 @@
 import { useState } from 'react';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
-import type { NumberResponse } from '@/lib/api/generated';
+import type { NumberResponse, NumberSettingsRequest } from '@/lib/api/generated';
 import { selectNumberTemplates } from '@/lib/templates/template-selection';
 import { useTemplates } from '@/lib/templates/template-store';
 
@@ -13,11 +14,14 @@ import { TemplateRow } from './template-row';
 
 type OutOfHoursSectionProps = {
   number: NumberResponse;
-  templateId: string | null;
-  onChange: (templateId: string | null) => void;
+  control: Control<NumberSettingsRequest>;
 };
 
-export function OutOfHoursSection({ number, templateId, onChange }: OutOfHoursSectionProps) {
+export function OutOfHoursSection({ number, control }: OutOfHoursSectionProps) {
+  const { value: templateId, onChange } = useController({
+    control,
+    name: 'outOfHoursTemplateId',
+  }).field;
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const template = useTemplates().data?.find(({ id }) => id === templateId);

@@ -1,8 +1,9 @@
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { getMessageRow, openConversation, openFolder } from '../support/inbox';
-import { chooseTemplate, fillFields, openMoreEntry, pressButton } from '../support/sends';
+import { chooseTemplate, fillFields } from '../support/sends';
 import { seededAccounts, signIn } from '../support/session';
+import { openMoreEntry, pressButton } from '../support/settings';
 
 test.beforeEach(async ({ page }) => {
   await signIn(page, seededAccounts.sanne);
@@ -80,6 +81,14 @@ test('broadcasts', async ({ page }) => {
   await pressButton(page, 'Send now');
   await expect(page.getByText('Done').last()).toBeVisible();
   await captureScreen(page, 'broadcast');
+});
+
+test('out-of-hours message', async ({ page }) => {
+  await openMoreEntry(page, 'Numbers');
+  await pressButton(page, /Service NL/);
+  await pressButton(page, /Out of hours/);
+  await page.getByRole('radio', { name: /Out of hours English/ }).click();
+  await captureScreen(page, 'out-of-hours');
 });
 
 for (const name of ['Templates', 'Broadcasts']) {

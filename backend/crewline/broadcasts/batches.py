@@ -15,16 +15,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewline.broadcasts.models import Broadcast, BroadcastRecipient, RecipientStatus, SkipReason
 from crewline.broadcasts.pacing import reserve_send_times
 from crewline.broadcasts.personalisation import build_personal_message
-from crewline.broadcasts.progress import load_template_or_stop
+from crewline.broadcasts.progress import load_template_or_stop, stop_broadcast
 from crewline.contacts.models import Contact
 from crewline.conversations.message_types import AuthorType, MessageDirection, MessageStatus
 from crewline.conversations.service import lock_conversations
 from crewline.core.clock import get_current_time
 from crewline.delivery.claims import DeliveryClaim
 from crewline.delivery.sender import send_claimed_messages
-from crewline.messages.models import Message
+from crewline.messages.models import DeliveryErrorCode, Message
 from crewline.messages.service import insert_message
-from crewline.numbers.models import BusinessNumber
+from crewline.numbers.models import BusinessNumber, NumberStatus
 from crewline.runtime.context import ServerContext
 from crewline.templates.models import Template
 
@@ -55,6 +55,9 @@ async def plan_batch(session: AsyncSession, broadcast: Broadcast) -> Batch | Non
     if template is None:
         return None
     number = await session.get_one(BusinessNumber, number_ids[0])
+    if number.status == NumberStatus.UNLINKED:
+        await stop_broadcast(session, broadcast, error_code=DeliveryErrorCode.NUMBER_UNAVAILABLE)
+        return None
     send_times = await reserve_send_times(
         session, number_id=number.id, send_count=number_ids.count(number.id)
     )

@@ -59,7 +59,7 @@ class Broadcast(Base):
     label_id: Mapped[UUID | None]
     conversation_ids: Mapped[list[UUID]] = mapped_column(deferred=True)
     template_name: Mapped[str]
-    # The text as a contact with no name receives it.
+    # The filled text, with {{name}} for the contact's name.
     body: Mapped[str]
     variables: Mapped[BroadcastVariables] = mapped_column(PydanticJson(BroadcastVariables))
     attachment: Mapped[AttachmentResponse | None] = mapped_column(PydanticJson(AttachmentResponse))

@@ -6,11 +6,21 @@ from crewline.core.errors import InvalidInputError
 from crewline.messages.models import Message
 from crewline.templates.contact_names import format_contact_name
 from crewline.templates.models import Template
+from crewline.templates.rendering import render_text
 from crewline.templates.sending import build_filled_message
 
 
 def build_fallback_message(template: Template, variables: BroadcastVariables) -> Message:
     return _build_message(template, variables, contact_name="")
+
+
+def render_summary_text(template: Template, variables: BroadcastVariables) -> str:
+    """Validate variables, and return the text with {{name}} for the contact's name."""
+    build_fallback_message(template, variables)
+    values = {
+        key: value if isinstance(value, str) else "{{name}}" for key, value in variables.items()
+    }
+    return render_text(template, values)
 
 
 def build_personal_message(

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewline.broadcasts.audience import count_audience, require_own_audience
 from crewline.broadcasts.jobs import StartBroadcastJob
 from crewline.broadcasts.models import Broadcast, BroadcastStatus
-from crewline.broadcasts.personalisation import build_fallback_message
+from crewline.broadcasts.personalisation import render_summary_text
 from crewline.broadcasts.progress import lock_broadcast, record_broadcast_update, stop_broadcast
 from crewline.broadcasts.schemas import AudienceRequest, AudienceResponse, BroadcastRequest
 from crewline.core.database import acquire_advisory_lock
@@ -44,7 +44,7 @@ async def create_broadcast(
         author_id=author_id,
         template_id=template.id,
         template_name=template.name,
-        body=build_fallback_message(template, request.variables).body,
+        body=render_summary_text(template, request.variables),
         variables=request.variables,
         attachment=await retain_header_attachment(
             session, template, request.attachment_id, conversation_id=None

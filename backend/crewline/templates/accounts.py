@@ -28,7 +28,7 @@ INVALID_PARAMETER_CODE = 100
 # The name exists in that language, or was deleted less than 30 days ago.
 NAME_TAKEN_SUBCODES = {2388023, 2388024}
 
-IS_LINKED = BusinessNumber.status.in_([NumberStatus.ACTIVE, NumberStatus.ERROR])
+IS_ACTIVATED = BusinessNumber.status.in_([NumberStatus.ACTIVE, NumberStatus.ERROR])
 
 
 async def list_accounts(
@@ -36,7 +36,7 @@ async def list_accounts(
 ) -> list[tuple[UUID, str]]:
     """Return (org_id, account id) of the linked numbers that match conditions."""
     query = select(BusinessNumber.org_id, BusinessNumber.wa_business_account_id).distinct()
-    rows = await session.execute(query.where(IS_LINKED, *conditions))
+    rows = await session.execute(query.where(IS_ACTIVATED, *conditions))
     return [(org_id, account_id) for org_id, account_id in rows]
 
 
@@ -53,7 +53,7 @@ async def access_account(
     number = await session.scalar(
         select(BusinessNumber)
         .filter_by(org_id=org_id, wa_business_account_id=account_id)
-        .where(IS_LINKED)
+        .where(IS_ACTIVATED)
         .order_by(BusinessNumber.status != NumberStatus.ACTIVE, BusinessNumber.created_at.desc())
     )
     if number is None:

@@ -11,6 +11,7 @@ from crewline.broadcasts.pacing import reserve_send_times
 from crewline.broadcasts.progress import lock_broadcast
 from crewline.broadcasts.tasks import send_broadcast_batch, start_broadcast
 from crewline.delivery.tasks import fail_unconfirmed_messages
+from crewline.numbers.models import NumberStatus
 from tests.support.api import list_items, post_message
 from tests.support.factories import update_entity
 
@@ -119,6 +120,17 @@ async def test_spam_limit_stops_the_broadcast(
 
     broadcast = await get_broadcast()
     assert (broadcast["status"], broadcast["errorCode"]) == ("failed", "sending_limit_reached")
+
+
+async def test_unlinked_number_stops_the_broadcast(
+    context, business_number, start_sending, get_broadcast, run_jobs
+):
+    await start_sending(1)
+    await update_entity(context, business_number, status=NumberStatus.UNLINKED)
+
+    await run_jobs()
+
+    assert (await get_broadcast())["errorCode"] == "number_unavailable"
 
 
 async def test_late_failure_corrects_the_counts(

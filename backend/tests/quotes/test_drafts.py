@@ -8,7 +8,9 @@ from sqlalchemy import update
 from crewline.contacts.models import Contact
 from tests.support.api import get_error, get_json, list_items
 from tests.support.clients import create_signed_in_client
+from tests.support.companies import create_company_details
 from tests.support.factories import update_entity
+from tests.support.images import upload_image
 
 
 async def test_server_calculates_the_total(post_quote):
@@ -90,3 +92,9 @@ async def test_document_uses_the_contact_language_if_available(
         await session.execute(update(Contact).values(language=language))
 
     assert expected in (await get_document())["html"]
+
+
+async def test_document_embeds_the_logo(admin_client, get_document):
+    await create_company_details(admin_client, logoId=await upload_image(admin_client))
+
+    assert '<img src="data:image/png;base64,' in (await get_document())["html"]
