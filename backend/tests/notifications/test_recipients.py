@@ -1,28 +1,7 @@
 import asyncio
 
-import pytest
-
 from dev.simulator.payloads import build_message_item, build_number_entry
 from tests.support.api import assign_conversation, post_message
-from tests.support.push import register_device
-
-
-@pytest.fixture
-async def deliver_pushes(
-    relay, agent_client, colleague_client, admin_client, other_org_client, run_jobs
-):
-    """Return a function that runs the jobs and lists the users who were notified by them."""
-    await register_device(agent_client, "agent")
-    await register_device(colleague_client, "colleague")
-    await register_device(admin_client, "admin")
-    await register_device(other_org_client, "outsider")
-
-    async def list_notified_users():
-        relay.items.clear()
-        await run_jobs()
-        return relay.list_tokens()
-
-    return list_notified_users
 
 
 async def test_unassigned_conversation_notifies_every_member(deliver_pushes, send_customer_text):
