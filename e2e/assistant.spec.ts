@@ -45,7 +45,7 @@ test.describe('with AI mode always', () => {
     await page.getByRole('button', { name: 'Knowledge' }).click();
     await page.getByRole('button', { name: 'Add a source' }).click();
     const fileChooser = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: 'Document' }).click();
+    await page.getByRole('menuitem', { name: 'Document' }).click();
     const buffer = Buffer.from('Item;Price\nBoiler;€1,640.00\nThermostat;€189.00');
     await (await fileChooser).setFiles({ name: 'Prices.csv', mimeType: 'text/csv', buffer });
     await expect(page.getByText('1 of 1 ready')).toBeVisible();

@@ -32,7 +32,7 @@ test('knowledge', async ({ page }) => {
   await captureScreen(page, 'knowledge');
 
   await page.getByRole('button', { name: 'Call-out rates Note' }).click();
-  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('menuitem', { name: 'Edit' }).click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
   await captureScreen(page, 'knowledge-editor');
 });
