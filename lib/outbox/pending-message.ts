@@ -31,6 +31,7 @@ function buildPendingMessage(item: OutboxItem): MessageResponse {
     activity: null,
     template: null,
     quote: null,
+    call: null,
     broadcastId: null,
     quotedMessage: null,
     mentionedUserIds: item.content.kind === 'note' ? (item.content.mentionedUserIds ?? []) : null,

@@ -22,7 +22,9 @@ let stopPrompt: () => void;
 
 beforeEach(() => {
   useSessionStore.setState({ session: buildSession() });
-  useDirectoryStore.setState({ capabilities: { translation: true, assistant: true } });
+  useDirectoryStore.setState({
+    capabilities: { translation: true, assistant: true, calls: true, transcription: true },
+  });
   new FakeInbox({ conversations: [conversation] });
   storeConversation(conversation);
   fakeServer.setResponse('POST /translate', { text: 'Hallo', detectedLang: 'en' });

@@ -65,4 +65,12 @@ export const errors = {
   quote_draft_failed: 'The AI couldn’t draft a quote. Try again, or start with a blank one.',
   callback_in_past: 'Choose a time in the future.',
   callback_already_booked: 'This conversation already has a callback.',
+  calls_not_configured: 'Calls aren’t set up on your firm’s server.',
+  sip_not_registered: 'This number can’t make calls right now. Ask an admin to check it.',
+  sip_password_required: 'Enter the password for this SIP server.',
+  emergency_number: 'Call emergency numbers with your phone’s own dialler.',
+  premium_rate_number: 'Premium-rate numbers can’t be called from Crewline.',
+  already_in_call: 'You’re already in a call.',
+  call_already_answered: 'This call has already been answered.',
+  call_ended: 'This call has ended.',
 } satisfies Record<ApiErrorCode, string>;

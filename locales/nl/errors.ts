@@ -65,5 +65,13 @@ export const errors: typeof english = {
   quote_draft_failed: 'De AI kon geen offerte opstellen. Probeer het opnieuw of begin zelf.',
   callback_in_past: 'Kies een tijdstip in de toekomst.',
   callback_already_booked: 'Dit gesprek heeft al een terugbelafspraak.',
+  calls_not_configured: 'Bellen is niet ingesteld op de server van je bedrijf.',
+  sip_not_registered: 'Met dit nummer kun je nu niet bellen. Vraag een beheerder om hulp.',
+  sip_password_required: 'Vul het wachtwoord voor deze SIP-server in.',
+  emergency_number: 'Bel alarmnummers met de telefoon-app van je toestel.',
+  premium_rate_number: 'Met Crewline kun je geen betaalnummers bellen.',
+  already_in_call: 'Je bent al in gesprek.',
+  call_already_answered: 'Deze oproep is al beantwoord.',
+  call_ended: 'Deze oproep is beëindigd.',
   company_details_missing: 'Zonder bedrijfsgegevens kun je geen offerte versturen.',
 };

@@ -10,6 +10,8 @@ router = APIRouter(tags=["capabilities"])
 class CapabilitiesResponse(ResponseModel):
     translation: bool
     assistant: bool
+    calls: bool
+    transcription: bool
 
 
 @router.get("/capabilities")
@@ -17,4 +19,6 @@ async def get_capabilities(context: RequestContext, _: RequestUser) -> Capabilit
     return CapabilitiesResponse(
         translation=context.providers.translator is not None,
         assistant=context.providers.language_model is not None,
+        calls=context.providers.connect_call_gateway is not None,
+        transcription=context.providers.transcriber is not None,
     )

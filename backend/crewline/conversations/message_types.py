@@ -4,6 +4,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from crewline.attachments.models import AttachmentKind
+from crewline.conversations.call_types import CallCard
 from crewline.core.schemas import ResponseModel
 
 
@@ -20,6 +21,8 @@ class MessageKind(StrEnum):
     LOCATION = auto()
     CONTACTS = auto()
     NOTE = auto()
+    CALL = auto()
+    VOICEMAIL = auto()
     # A system line about an assignment or a change of status.
     ACTIVITY = auto()
     # A placeholder for content that WhatsApp does not pass on or that Crewline cannot show.
@@ -51,3 +54,4 @@ class MessagePreview(ResponseModel):
     author_id: UUID | None
     status: MessageStatus
     attachment_kind: AttachmentKind | None = None
+    call: CallCard | None = None

@@ -74,6 +74,16 @@ class ErrorCode(StrEnum):
     CALLBACK_IN_PAST = auto()
     CALLBACK_ALREADY_BOOKED = auto()
 
+    # Calls
+    CALLS_NOT_CONFIGURED = auto()
+    SIP_NOT_REGISTERED = auto()
+    SIP_PASSWORD_REQUIRED = auto()
+    EMERGENCY_NUMBER = auto()
+    PREMIUM_RATE_NUMBER = auto()
+    ALREADY_IN_CALL = auto()
+    CALL_ALREADY_ANSWERED = auto()
+    CALL_ENDED = auto()
+
 
 class DomainError(Exception):
     status: ClassVar[HTTPStatus]

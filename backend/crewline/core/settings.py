@@ -45,6 +45,13 @@ class Settings(BaseSettings):
     language_model_name: str = "default"
     language_model_api_key: SecretStr | None = None
 
+    transcription_url: BaseUrl | None = None
+    transcription_model_name: str = "whisper-1"
+    transcription_api_key: SecretStr | None = None
+
+    janus_url: str | None = Field(None, pattern=r"^wss?://\S+$")
+    janus_api_secret: SecretStr | None = None
+
     @property
     def public_host(self) -> str:
         return urlsplit(self.public_url).hostname or ""

@@ -61,3 +61,12 @@ class UpdateBroadcastResultJob(JobPayload):
     org_id: UUID
     broadcast_id: UUID
     conversation_id: UUID
+
+
+class UpdateOutOfHoursResultJob(JobPayload):
+    """Copy the outcome of an out-of-hours message to the card of its call."""
+
+    job_name = "update_out_of_hours_result"
+
+    org_id: UUID
+    message_id: UUID

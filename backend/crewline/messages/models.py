@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from crewline.attachments.models import AttachmentKind
 from crewline.attachments.schemas import AttachmentResponse
+from crewline.conversations.call_types import CallCard
 from crewline.conversations.message_types import (
     AuthorType,
     MessageDirection,
@@ -85,6 +86,7 @@ class Message(Base):
     activity: Mapped[Activity | None] = mapped_column(PydanticJson(Activity))
     template: Mapped[TemplateUsage | None] = mapped_column(PydanticJson(TemplateUsage))
     quote: Mapped[QuoteSummary | None] = mapped_column(PydanticJson(QuoteSummary))
+    call: Mapped[CallCard | None] = mapped_column(PydanticJson(CallCard))
     broadcast_id: Mapped[UUID | None]
     quoted_message: Mapped[MessagePreview | None] = mapped_column(PydanticJson(MessagePreview))
     mentioned_user_ids: Mapped[list[UUID] | None]

@@ -10,6 +10,8 @@ TEXTS_BY_KIND: dict[str, NotificationText] = {
     AttachmentKind.AUDIO: NotificationText(en="Voice message", nl="Spraakbericht"),
     AttachmentKind.DOCUMENT: NotificationText(en="Document", nl="Document"),
     AttachmentKind.STICKER: NotificationText(en="Sticker", nl="Sticker"),
+    MessageKind.CALL: NotificationText(en="Missed call", nl="Gemiste oproep"),
+    MessageKind.VOICEMAIL: NotificationText(en="New voicemail", nl="Nieuwe voicemail"),
     MessageKind.LOCATION: NotificationText(en="Location", nl="Locatie"),
     MessageKind.CONTACTS: NotificationText(en="Contact card", nl="Contactkaart"),
 }
@@ -19,4 +21,5 @@ def describe_message(message: Message) -> NotificationText:
     """Return the body of message, or the name of its kind if it has no body."""
     if message.body:
         return NotificationText(en=message.body, nl=message.body)
-    return TEXTS_BY_KIND.get(message.attachment_kind or message.kind, DEFAULT_TEXT)
+    kind = message.kind if message.kind in TEXTS_BY_KIND else message.attachment_kind
+    return TEXTS_BY_KIND[kind] if kind else DEFAULT_TEXT

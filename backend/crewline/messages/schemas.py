@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, model_validator
 
 from crewline.attachments.schemas import AttachmentResponse
+from crewline.conversations.call_types import CallCard
 from crewline.conversations.message_types import (
     AuthorType,
     MessageDirection,
@@ -111,6 +112,7 @@ class MessageResponse(ResponseModel):
     activity: Activity | None
     template: TemplateUsage | None
     quote: QuoteSummary | None
+    call: CallCard | None
     broadcast_id: UUID | None
     quoted_message: MessagePreview | None
     mentioned_user_ids: list[UUID] | None

@@ -5,13 +5,17 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewline.conversations.message_types import MessagePreview, MessageStatus
+from crewline.conversations.message_types import AuthorType, MessagePreview, MessageStatus
 from crewline.conversations.models import Conversation
 from crewline.conversations.service import lock_conversation, record_conversation_update
 from crewline.core.database import get_org_entity
 from crewline.core.events import record_event
 from crewline.core.jobs import enqueue_job
-from crewline.messages.jobs import DeliverNextMessageJob, UpdateBroadcastResultJob
+from crewline.messages.jobs import (
+    DeliverNextMessageJob,
+    UpdateBroadcastResultJob,
+    UpdateOutOfHoursResultJob,
+)
 from crewline.messages.models import DeliveryErrorCode, Message
 from crewline.messages.schemas import MessageNewEvent, MessageStatusEvent, MessageUpdatedEvent
 
@@ -70,6 +74,10 @@ def set_message_status(
     if message.broadcast_id is not None and is_late_outcome:
         job = UpdateBroadcastResultJob.model_validate(message, from_attributes=True)
         enqueue_job(session, job)
+    elif message.author_type == AuthorType.SYSTEM and is_late_outcome:
+        enqueue_job(
+            session, UpdateOutOfHoursResultJob(org_id=message.org_id, message_id=message.id)
+        )
     message.status = status
     message.error_code = error_code
     message.version += 1

@@ -9,6 +9,8 @@ from crewline.providers.language_model import ChatCompletionsClient, LanguageMod
 from crewline.providers.mail import SmtpMailer
 from crewline.providers.public_web import PublicWebClient
 from crewline.providers.push.relay import PushRelay
+from crewline.providers.telephony.gateway import GatewayConnector
+from crewline.providers.transcriber import Transcriber, TranscriptionClient
 from crewline.providers.translator import LanguageModelTranslator, Translator
 from crewline.providers.whatsapp.client import WhatsAppClient
 
@@ -21,6 +23,8 @@ class Providers:
     translator: Translator | None
     mailer: SmtpMailer | None
     push_relay: PushRelay | None
+    transcriber: Transcriber | None = None
+    connect_call_gateway: GatewayConnector | None = None
 
 
 def create_providers(settings: Settings) -> Providers:
@@ -32,6 +36,9 @@ def create_providers(settings: Settings) -> Providers:
     return Providers(
         public_web=PublicWebClient(),
         language_model=language_model,
+        transcriber=TranscriptionClient(http_client, settings)
+        if settings.transcription_url
+        else None,
         translator=LanguageModelTranslator(language_model) if language_model else None,
         mailer=SmtpMailer(settings.smtp_url, sender=mail_sender) if settings.smtp_url else None,
         whatsapp=WhatsAppClient(http_client, api_url=settings.whatsapp_api_url),

@@ -7,6 +7,14 @@ from pydantic import Field
 
 from crewline.broadcasts.schemas import BroadcastUpdatedEvent
 from crewline.callbacks.schemas import CallbackUpdatedEvent
+from crewline.calls.schemas import (
+    CallEndedEvent,
+    CallRingingEvent,
+    CallsSeenEvent,
+    CallUpdatedEvent,
+    RingTestEvent,
+    TelephonyUpdatedEvent,
+)
 from crewline.conversations.schemas import ConversationUpdatedEvent
 from crewline.core.schemas import RequestModel, ResponseModel
 from crewline.features.schemas import FeatureUpdatedEvent
@@ -32,6 +40,12 @@ from crewline.users.schemas import UserUpdatedEvent
 EVENT_TYPES = (
     BroadcastUpdatedEvent,
     CallbackUpdatedEvent,
+    CallEndedEvent,
+    CallRingingEvent,
+    CallsSeenEvent,
+    CallUpdatedEvent,
+    RingTestEvent,
+    TelephonyUpdatedEvent,
     ConversationUpdatedEvent,
     KnowledgeUpdatedEvent,
     LabelDeletedEvent,

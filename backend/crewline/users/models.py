@@ -33,4 +33,5 @@ class User(Base):
     password_hash: Mapped[str | None]
     mfa_enabled: Mapped[bool] = mapped_column(default=False, server_default="false")
     is_active: Mapped[bool] = mapped_column(default=True)
+    is_receiving_calls: Mapped[bool] = mapped_column(default=True, server_default="true")
     created_at: Mapped[CreatedAt]

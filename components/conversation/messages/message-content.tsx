@@ -32,7 +32,7 @@ export function MessageContent({ message }: MessageContentProps) {
       return <ActivityLine message={message} />;
     default:
       // A kind without a case fails the type check. A kind from a newer server gets the placeholder.
-      message.kind satisfies 'unsupported';
+      message.kind satisfies 'unsupported' | 'call' | 'voicemail';
       return <UnsupportedMessage message={message} />;
   }
 }

@@ -1,0 +1,1 @@
+"""Phone calls: signalling with the app, the call controller and voicemail."""

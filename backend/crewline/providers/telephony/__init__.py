@@ -1,0 +1,1 @@
+"""The gateway between SIP carriers and WebRTC devices."""
