@@ -1,5 +1,6 @@
 import type { ExportableFile, FileStorage } from '@/lib/device/file-storage';
 
+// Their keys are URLs, which without a leading slash would depend on the current screen's path.
 const RETAINED_CACHE = 'crewline-outbox';
 const DOWNLOAD_CACHE = 'crewline-attachments';
 
@@ -8,7 +9,7 @@ async function readBlob(uri: string): Promise<Blob> {
 }
 
 async function getCachedUri(cache: Cache, key: string): Promise<string> {
-  const response = await cache.match(key);
+  const response = await cache.match(`/${key}`);
   if (!response) throw new Error(`No file is stored under key=${key}`);
   return URL.createObjectURL(await response.blob());
 }
@@ -24,19 +25,19 @@ export const fakeFileStorage: FileStorage = {
 
   async retainFile(key, uri) {
     const cache = await caches.open(RETAINED_CACHE);
-    await cache.put(key, new Response(await readBlob(uri)));
+    await cache.put(`/${key}`, new Response(await readBlob(uri)));
   },
   getRetainedUri: async (key) => getCachedUri(await caches.open(RETAINED_CACHE), key),
   async deleteRetainedFile(key) {
-    await (await caches.open(RETAINED_CACHE)).delete(key);
+    await (await caches.open(RETAINED_CACHE)).delete(`/${key}`);
   },
 
   async downloadFile({ cacheKey, url, getHeaders }) {
     const cache = await caches.open(DOWNLOAD_CACHE);
-    if (!(await cache.match(cacheKey))) {
+    if (!(await cache.match(`/${cacheKey}`))) {
       const response = await fetch(url, { headers: await getHeaders() });
       if (!response.ok) throw new Error(`GET ${url} returned status=${response.status}`);
-      await cache.put(cacheKey, new Response(await response.blob()));
+      await cache.put(`/${cacheKey}`, new Response(await response.blob()));
     }
     return getCachedUri(cache, cacheKey);
   },
