@@ -10,6 +10,10 @@ import { attachFiles } from './support/thread';
 async function restartApp(page: Page): Promise<void> {
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.context().setOffline(false);
+  // A killed app stores nothing more, whereas an unloading page would store its aborted reads.
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => undefined;
+  });
   await page.reload();
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await page.context().setOffline(true);
