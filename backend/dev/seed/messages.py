@@ -25,6 +25,7 @@ def build_message(context: SeedContext, conversation: Conversation, data: Messag
         kind=data.kind,
         body=data.body,
         status=data.status,
+        mentioned_user_ids=[context.users[key].id for key in data.mentions] or None,
         created_at=context.parse_time(data.time),
     )
     if data.kind is MessageKind.TEXT:
