@@ -9,7 +9,9 @@ import {
   getOpeningHoursQueryKey,
   listCompanyDetailsOptions,
   listInvitationsOptions,
+  listKnowledgeSourcesOptions,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useIsAssistantMissing } from '@/lib/assistant/availability';
 import { useDirectoryStore } from '@/lib/directory/directory-store';
 import { formatPhoneNumber } from '@/lib/format/phone-numbers';
 import { formatWeekday } from '@/lib/hours/clock-times';
@@ -64,6 +66,21 @@ function useCompanyStep(): SetupStep {
   };
 }
 
+function useKnowledgeStep(): SetupStep | undefined {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAssistantMissing = useIsAssistantMissing();
+  const sources = useQuery(listKnowledgeSourcesOptions()).data?.items;
+  if (isAssistantMissing) return undefined;
+  return {
+    icon: 'creation',
+    title: t('onboarding.knowledge.title'),
+    subtitle: t('onboarding.knowledge.hint'),
+    isDone: sources && sources.length > 0,
+    onPress: () => navigation.navigate('Knowledge'),
+  };
+}
+
 function useTeamStep(): SetupStep {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -80,5 +97,11 @@ function useTeamStep(): SetupStep {
 }
 
 export function useSetupSteps(): SetupStep[] {
-  return [useNumberStep(), useHoursStep(), useCompanyStep(), useTeamStep()];
+  return [
+    useNumberStep(),
+    useHoursStep(),
+    useCompanyStep(),
+    useKnowledgeStep(),
+    useTeamStep(),
+  ].filter((step) => step !== undefined);
 }

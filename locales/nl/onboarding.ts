@@ -10,5 +10,6 @@ export const onboarding: typeof english = {
   number: { title: 'Koppel een nummer', hint: 'Voor je WhatsApp-berichten' },
   hours: { title: 'Stel openingstijden in', hint: 'Voor oproepen, de AI en meldingen' },
   company: { title: 'Vul bedrijfsgegevens in', hint: 'Nodig om offertes te sturen' },
+  knowledge: { title: 'Geef de AI-assistent kennis', hint: 'Voeg je website of documenten toe' },
   team: { title: 'Nodig je team uit', hint: 'Deel de inbox en de oproepen' },
 };
