@@ -4,6 +4,7 @@ By default, an operation must refuse everyone but an admin. A module can define:
 
 PUBLIC_OPERATIONS   those that need no token
 AGENT_OPERATIONS    those that an agent may call
+FILTER_OPERATIONS   those whose ids only narrow a selection, so that an unknown id is no error
 REQUEST_BODIES      valid bodies by operation, in which Id("label_id") stands for a resource
 ID_FACTORIES        by id name, an async function that creates the resource for a Tenant
 """
