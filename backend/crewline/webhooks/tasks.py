@@ -29,7 +29,6 @@ async def process_inbound_message(context: ServerContext, job: ProcessInboundMes
         notify_users(session, conversation, describe_message(message), user_ids=user_ids)
         if message.attachment is not None:
             enqueue_job(session, DownloadMediaJob(org_id=job.org_id, message_id=message.id))
-        if message.body:
+        if message.body and context.providers.language_model is not None:
             enqueue_job(session, TranslateMessageJob(org_id=job.org_id, message_id=message.id))
-            if context.providers.language_model is not None:
-                await schedule_answer(session, conversation, message)
+            await schedule_answer(session, conversation, message)
