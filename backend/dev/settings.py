@@ -13,9 +13,14 @@ DATABASE_NAME = os.getenv("CREWLINE_DEV_DATABASE_NAME", "crewline_dev")
 PORT_OFFSET = int(os.getenv("CREWLINE_DEV_PORT_OFFSET", "0"))
 API_PORT = 8000 + PORT_OFFSET
 SIMULATOR_PORT = 8001 + PORT_OFFSET
+CARRIER_PORT = 8002 + PORT_OFFSET
 SMTP_PORT = 8025 + PORT_OFFSET
 PREVIEW_PORT = 8081 + PORT_OFFSET
 PREVIEW_URL = f"http://localhost:{PREVIEW_PORT}"
+
+# The SIP account of every seeded number. The call tests set the domain to their own carrier.
+SIP_DOMAIN = os.getenv("CREWLINE_DEV_SIP_DOMAIN", "sip.carrier.example")
+SIP_PASSWORD = "development-sip-password"
 
 
 class DevelopmentSettings(Settings):

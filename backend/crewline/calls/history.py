@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, TextClause, any_, or_, select, true, update
+from sqlalchemy import ColumnElement, TextClause, any_, exists, or_, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.auth.identity import Member
@@ -16,6 +16,7 @@ from crewline.calls.schemas import (
     SeenCallsRequest,
 )
 from crewline.calls.service import CALLS_QUERY
+from crewline.core.errors import NotFoundError
 from crewline.core.events import record_event
 from crewline.core.pagination import Cursor, build_page_query, get_cursor_parameters, split_page
 from crewline.core.schemas import Page
@@ -78,3 +79,11 @@ async def set_calls_seen(
         query = query.where(Call.conversation_id == selection.conversation_id)
     if call_ids := list(await session.scalars(query.returning(Call.id))):
         record_event(session, CallsSeenEvent(data=SeenCalls(call_ids=call_ids)), org_id=org_id)
+
+
+async def require_any_call(session: AsyncSession, *, org_id: UUID, call_ids: list[UUID]) -> None:
+    """Raise if org_id has none of call_ids. Some may have been erased since the app listed them."""
+    if not await session.scalar(
+        select(exists().where(Call.org_id == org_id, Call.id.in_(call_ids)))
+    ):
+        raise NotFoundError(f"none of callIds found in org_id={org_id}")

@@ -1,5 +1,6 @@
 """Loading, locking and announcing calls. A call is guarded by its conversation's lock."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -7,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from crewline.auth.identity import Member
-from crewline.calls.models import Call
+from crewline.calls.models import IS_LIVE, Call
 from crewline.calls.schemas import CallDetailResponse, CallUpdatedEvent
 from crewline.conversations.models import Conversation
 from crewline.conversations.service import LOCK_CONVERSATIONS_QUERY
@@ -15,6 +16,7 @@ from crewline.core.errors import NotFoundError
 from crewline.core.events import record_event
 
 CONTROLLER_CHANNEL = "calls"
+CONTROLLER_LOCK_ID = func.hashtextextended("call-controller", 0)
 
 CALLS_QUERY = select(Call).options(
     joinedload(Call.conversation, innerjoin=True).joinedload(Conversation.contact, innerjoin=True),
@@ -49,6 +51,10 @@ async def lock_live_call(session: AsyncSession, call_id: UUID) -> Call | None:
         return None
     call = await load_call(session, org_id=conversation.org_id, call_id=call_id)
     return None if call.ended_at else call
+
+
+async def list_live_call_ids(session: AsyncSession) -> Sequence[UUID]:
+    return (await session.scalars(select(Call.id).where(IS_LIVE))).all()
 
 
 def record_call_update(session: AsyncSession, call: Call) -> None:

@@ -1,6 +1,6 @@
 import click
 
-from crewline.cli import accounts
+from crewline.cli import accounts, calls
 
 
 @click.group()
@@ -10,3 +10,4 @@ def cli() -> None:
 
 cli.add_command(accounts.create_organisation)
 cli.add_command(accounts.reset_mfa)
+cli.add_command(calls.run_call_controller)

@@ -6,12 +6,15 @@ from typing import Any
 from pydantic import BaseModel
 
 from crewline.assistant.prompts import QuoteProposal, ReplyProposal
+from crewline.calls.summary_prompt import VoicemailSummary
 from crewline.providers.language_model import ResultT
 from dev.fakes.assistant_rules import propose_quote, propose_reply
+from dev.fakes.fake_transcriber import summarise_transcript
 
 RULES_BY_RESULT_TYPE: dict[type[BaseModel], Callable[[Any], BaseModel]] = {
     ReplyProposal: propose_reply,
     QuoteProposal: propose_quote,
+    VoicemailSummary: summarise_transcript,
 }
 
 

@@ -13,6 +13,7 @@ from crewline.users.models import User
 from dev.providers import create_dev_providers
 from dev.seed.attachments import seed_attachments
 from dev.seed.callbacks import seed_callbacks
+from dev.seed.calls import seed_calls
 from dev.seed.companies import seed_companies
 from dev.seed.context import SeedContext
 from dev.seed.conversations import seed_conversations
@@ -37,6 +38,7 @@ SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_conversations,
     seed_attachments,
     seed_callbacks,
+    seed_calls,
     seed_templates,
     seed_quotes,
     seed_scheduled_sends,

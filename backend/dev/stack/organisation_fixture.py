@@ -8,6 +8,7 @@ from crewline.auth.passwords import hash_password
 from crewline.core.schemas import RequestModel, ResponseModel
 from crewline.runtime.dependencies import DatabaseSession
 from dev.seed.accounts import AccountData, load_accounts
+from dev.seed.calls import build_sip_account
 from dev.seed.numbers import build_business_number
 from dev.seed.organisations import create_organisation, create_user
 from dev.settings import create_dev_settings
@@ -53,5 +54,6 @@ async def create_organisation_fixture(
         )
         session.add(number)
         await session.flush()
+        session.add(build_sip_account(create_dev_settings(), number))
         response.number_id = number.id
     return response

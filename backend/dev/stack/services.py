@@ -3,7 +3,14 @@
 import sys
 
 from crewline.core.settings import Settings
-from dev.settings import API_PORT, BACKEND_DIRECTORY, DATABASE_NAME, SIMULATOR_PORT, SMTP_PORT
+from dev.settings import (
+    API_PORT,
+    BACKEND_DIRECTORY,
+    CARRIER_PORT,
+    DATABASE_NAME,
+    SIMULATOR_PORT,
+    SMTP_PORT,
+)
 from dev.stack.processes import Service
 
 SIMULATOR_STATE_PATH = BACKEND_DIRECTORY / ".data" / f"{DATABASE_NAME}_simulator.json"
@@ -15,6 +22,9 @@ EXPO_ENVIRONMENT = {"EXPO_OFFLINE": "1", "EXPO_NO_TELEMETRY": "1"}
 
 UVICORN = [sys.executable, "-m", "uvicorn", "--log-level=warning", "--timeout-graceful-shutdown=2"]
 CELERY = [sys.executable, "-m", "celery", "--quiet", "--app=dev.worker"]
+FAKE_CARRIER_SERVICE = Service(
+    "Call controller", [*UVICORN, f"--port={CARRIER_PORT}", "dev.carrier.main:app"], (CARRIER_PORT,)
+)
 
 
 def list_server_services(settings: Settings, *, api_options: list[str]) -> list[Service]:
@@ -35,4 +45,5 @@ def list_server_services(settings: Settings, *, api_options: list[str]) -> list[
         # Forking is unreliable on macOS, hence the solo pool.
         Service("Worker", [*CELERY, "worker", "--pool=solo"]),
         Service("Beat", [*CELERY, "beat"]),
+        FAKE_CARRIER_SERVICE,
     ]

@@ -9,6 +9,7 @@ from crewline.calls.history import (
     count_unseen_calls,
     list_device_calls,
     list_ended_calls,
+    require_any_call,
     set_calls_seen,
 )
 from crewline.calls.schemas import (
@@ -19,6 +20,7 @@ from crewline.calls.schemas import (
     SeenCallsRequest,
 )
 from crewline.calls.service import build_call_detail
+from crewline.conversations.service import get_conversation
 from crewline.core.pagination import PageCursor
 from crewline.core.schemas import Page
 from crewline.runtime.dependencies import DatabaseSession
@@ -68,4 +70,8 @@ async def mark_calls_seen(
     body: SeenCallsRequest, session: DatabaseSession, user: RequestUser
 ) -> None:
     """Mark missed calls as seen for the whole team."""
+    if body.conversation_id is not None:
+        await get_conversation(session, org_id=user.org_id, conversation_id=body.conversation_id)
+    if body.call_ids:
+        await require_any_call(session, org_id=user.org_id, call_ids=body.call_ids)
     await set_calls_seen(session, body, org_id=user.org_id)

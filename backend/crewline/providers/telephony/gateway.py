@@ -34,6 +34,8 @@ class SipCredentials:
     username: str
     auth_username: str
     password: str = field(repr=False)
+    # Changes with password and does not reveal it.
+    password_revision: str
     proxy: str | None
     transport: SipTransport
 
@@ -51,7 +53,8 @@ class CallOffered:
     number_id: UUID
     # As the carrier formats it, or None if it is withheld.
     caller_number: str | None
-    sdp: str
+    # None if the gateway cannot connect the call.
+    sdp: str | None
 
 
 @dataclass(frozen=True)
@@ -75,8 +78,7 @@ class CallDisconnected:
     sip_status: int
 
 
-GatewayCallEvent = CallOffered | CallProgressed | MediaChanged | CallDisconnected
-GatewayEvent = RegistrationChanged | GatewayCallEvent
+GatewayEvent = RegistrationChanged | CallOffered | CallProgressed | MediaChanged | CallDisconnected
 
 
 class SnapshotStore(Protocol):

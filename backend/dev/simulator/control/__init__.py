@@ -2,11 +2,12 @@
 
 from fastapi import APIRouter
 
-from dev.simulator.control import accounts, authenticator, chats, customers, mail, templates
+from dev.simulator.control import accounts, authenticator, calls, chats, customers, mail, templates
 
 router = APIRouter(prefix="/control")
 router.include_router(accounts.router)
 router.include_router(authenticator.router)
+router.include_router(calls.router)
 router.include_router(chats.router)
 router.include_router(customers.router)
 router.include_router(mail.router)

@@ -1,6 +1,7 @@
 import { clearError, createElement, showError } from './dom.js';
 import { createAccountsPanel } from './panels/accounts.js';
 import { createAuthenticatorPanel } from './panels/authenticator.js';
+import { createCallsPanel } from './panels/calls.js';
 import { createChatsPanel } from './panels/chats.js';
 import { createMailPanel } from './panels/mail.js';
 import { createTemplatesPanel } from './panels/templates.js';
@@ -10,6 +11,7 @@ const POLL_INTERVAL_MS = 700;
 /** Each panel is `{ title, element, refresh }`. The visible one is refreshed by polling. */
 const panels = [
   createChatsPanel(),
+  createCallsPanel(),
   createTemplatesPanel(),
   createMailPanel(),
   createAccountsPanel(),

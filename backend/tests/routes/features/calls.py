@@ -1,13 +1,13 @@
-from dataclasses import replace
-from unittest.mock import Mock
 from uuid import uuid4
 
-from crewline.calls.models import Call, CallState
+from crewline.calls.models import Call
 from crewline.core.clock import get_current_time
+from dev.fakes.fake_call_gateway import FAKE_SDP
 from tests.routes.registry import Id
+from tests.support.calls import SIP_ACCOUNT
 from tests.support.factories import save_entity
 
-SDP = "v=0\r\nm=audio 9 UDP/TLS/RTP/SAVPF 0\r\n"
+START = {"id": str(uuid4()), "numberId": Id("number_id"), "sdp": FAKE_SDP}
 
 AGENT_OPERATIONS = {
     "answer_call",
@@ -24,48 +24,25 @@ AGENT_OPERATIONS = {
     "start_call",
     "update_call_settings",
 }
-FILTER_OPERATIONS = {"mark_calls_seen"}
 REQUEST_BODIES = {
-    "mark_calls_seen": [
-        {"callIds": [Id("call_id")]},
-        {"conversationId": Id("called_conversation_id")},
-    ],
-    "start_call": [
-        {
-            "id": str(uuid4()),
-            "numberId": Id("calling_number_id"),
-            "conversationId": Id("conversation_id"),
-            "sdp": SDP,
-        }
-    ],
+    "answer_call": [{"sdp": FAKE_SDP}],
+    "mark_calls_seen": [{"callIds": [Id("call_id")]}, {"conversationId": Id("conversation_id")}],
+    "save_sip_account": [SIP_ACCOUNT],
+    "send_call_tones": [{"tones": "1"}],
+    "start_call": [START | {"conversationId": Id("conversation_id")}],
 }
 
 
-async def create_missed_call(tenant):
+async def create_call(tenant):
     call = Call(
         org_id=tenant.admin.org_id,
         conversation_id=await tenant.get_id("conversation_id"),
         direction="in",
-        state=CallState.MISSED,
+        state="missed",
         ended_at=get_current_time(),
         is_unseen=True,
     )
     return (await save_entity(tenant.context, call)).id
 
 
-async def get_called_conversation_id(tenant):
-    await tenant.get_id("call_id")
-    return await tenant.get_id("conversation_id")
-
-
-async def get_calling_number_id(tenant):
-    # The API only checks that a gateway is configured; the call controller connects to it.
-    tenant.context.providers = replace(tenant.context.providers, connect_call_gateway=Mock())
-    return await tenant.get_id("number_id")
-
-
-ID_FACTORIES = {
-    "calling_number_id": get_calling_number_id,
-    "call_id": create_missed_call,
-    "called_conversation_id": get_called_conversation_id,
-}
+ID_FACTORIES = {"call_id": create_call}

@@ -1,0 +1,1 @@
+"""The process that keeps the gateway and the call rows in agreement."""

@@ -1,0 +1,1 @@
+"""Greetings, recordings and transcripts. Only workers and the controller import this package."""

@@ -1,0 +1,1 @@
+"""A call gateway on the SIP plugin of Janus."""

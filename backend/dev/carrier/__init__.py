@@ -1,0 +1,1 @@
+"""The development process for calls: the real controller on the fake gateway."""
