@@ -1,6 +1,7 @@
 """Audio conversion. Only workers import this module, because PyAV is large."""
 
 from dataclasses import dataclass
+from fractions import Fraction
 from io import BytesIO
 from typing import IO
 
@@ -30,8 +31,10 @@ def convert_to_aac(source: IO[bytes], source_format: str) -> AacAudio | None:
         ):
             stream = output.add_stream("aac", rate=SAMPLE_RATE, layout="mono", bit_rate=BIT_RATE)
             for frame in container.decode(audio=0):
+                # The muxer requires increasing timestamps, which a source need not have.
+                frame.time_base = Fraction(1, frame.sample_rate)
+                frame.pts = round(duration_seconds * frame.sample_rate)
                 duration_seconds += frame.samples / frame.sample_rate
-                frame.pts = None
                 output.mux(stream.encode(frame))
             output.mux(stream.encode(None))
     except (av.FFmpegError, IndexError):
