@@ -19,23 +19,23 @@ class SampleVoicemail:
 
 SAMPLE_VOICEMAILS = {
     "en": SampleVoicemail(
-        DUR_en,
+        6.2,
         "Hello, the boiler has stopped and we have no hot water. Can you call me back, please?",
         "The boiler has stopped. Asks for a call back.",
     ),
     "nl": SampleVoicemail(
-        DUR_nl,
+        11.0,
         "Goedemorgen, de radiator op zolder lekt. Ik heb de kraan dichtgedraaid en er staat "
         "een emmer onder. Kunt u vandaag iemand sturen? Ik ben de hele dag thuis.",
         "De radiator op zolder lekt. De kraan is dicht, wil een bezoek.",
     ),
     "de": SampleVoicemail(
-        DUR_de,
+        4.1,
         "Guten Tag, die Heizung ist kalt. Bitte rufen Sie an.",
         "Die Heizung ist kalt. Bittet um Rückruf.",
     ),
     "pl": SampleVoicemail(
-        DUR_pl,
+        8.5,
         "Dzień dobry, tu Piotr. Cena jest w porządku. "
         "Czy montaż jest możliwy w tym tygodniu? Proszę o telefon.",
         "Zgadza się na ofertę. Pyta o termin montażu.",

@@ -1,7 +1,18 @@
 import { fetchJson, sendRequest } from '../api.js';
-import { createButton, createElement, createListPanel, formatTime, renderIfChanged } from '../dom.js';
+import {
+  createButton,
+  createElement,
+  createListPanel,
+  formatTime,
+  renderIfChanged,
+} from '../dom.js';
 
-const STATE_LABELS = { ringing: 'Ringing', connected: 'Connected', voicemail: 'Voicemail is recording', ended: 'Ended' };
+const STATE_LABELS = {
+  ringing: 'Ringing',
+  connected: 'Connected',
+  voicemail: 'Voicemail is recording',
+  ended: 'Ended',
+};
 const VOICEMAIL_LANGUAGES = { en: 'English', nl: 'Dutch', de: 'German', pl: 'Polish' };
 const SIP_STATUSES_BY_LABEL = { Busy: 486, 'No answer': 480, 'Invalid number': 404 };
 
@@ -13,22 +24,34 @@ function createCallButtons(call) {
   if (call.direction === 'out') {
     return [
       createAction('Answer', 'answer'),
-      ...Object.entries(SIP_STATUSES_BY_LABEL).map(([label, sipStatus]) => createAction(label, 'reject', { sipStatus })),
+      ...Object.entries(SIP_STATUSES_BY_LABEL).map(([label, sipStatus]) =>
+        createAction(label, 'reject', { sipStatus }),
+      ),
     ];
   }
   return [
     createAction('Hang up', 'hang-up'),
-    ...Object.entries(VOICEMAIL_LANGUAGES).map(([language, name]) => createAction(`Voicemail in ${name}`, 'voicemail', { language })),
+    ...Object.entries(VOICEMAIL_LANGUAGES).map(([language, name]) =>
+      createAction(`Voicemail in ${name}`, 'voicemail', { language }),
+    ),
   ];
 }
 
 function createCallCard(call) {
   const customer = call.customerPhone ?? 'A withheld number';
-  const title = call.direction === 'in' ? `${customer} calls ${call.businessNumber}` : `${customer} sees caller ID ${call.businessNumber}`;
+  const title =
+    call.direction === 'in'
+      ? `${customer} calls ${call.businessNumber}`
+      : `${customer} sees caller ID ${call.businessNumber}`;
   return createElement(
     'article',
     {},
-    createElement('h2', {}, title, createElement('span', { className: 'tag' }, STATE_LABELS[call.state])),
+    createElement(
+      'h2',
+      {},
+      title,
+      createElement('span', { className: 'tag' }, STATE_LABELS[call.state]),
+    ),
     createElement('small', {}, formatTime(call.timestamp)),
     call.tones && createElement('p', {}, `Keys pressed: ${call.tones}`),
     createElement('div', { className: 'row' }, createCallButtons(call)),
@@ -38,13 +61,27 @@ function createCallCard(call) {
 export function createCallsPanel() {
   const callerSelect = createElement('select', { ariaLabel: 'Caller' });
   const numberSelect = createElement('select', { ariaLabel: 'Business number' });
-  const startCall = () => sendRequest('POST', '/calls', { businessNumber: numberSelect.value, customerPhone: callerSelect.value || null });
+  const startCall = () =>
+    sendRequest('POST', '/calls', {
+      businessNumber: numberSelect.value,
+      customerPhone: callerSelect.value || null,
+    });
   const dialler = createElement(
     'article',
     {},
     createElement('h2', {}, 'Call the firm'),
-    createElement('div', { className: 'row' }, callerSelect, numberSelect, createButton('Call', startCall, { className: 'primary' })),
-    createElement('small', {}, 'These calls have no sound. Outside opening hours only the colleague on call is rung.'),
+    createElement(
+      'div',
+      { className: 'row' },
+      callerSelect,
+      numberSelect,
+      createButton('Call', startCall, { className: 'primary' }),
+    ),
+    createElement(
+      'small',
+      {},
+      'These calls have no sound. Outside opening hours only the colleague on call is rung.',
+    ),
   );
   const list = createListPanel({
     title: 'Calls',
@@ -54,13 +91,27 @@ export function createCallsPanel() {
   });
 
   async function refresh() {
-    const [customers, numbers] = await Promise.all([fetchJson('/customers'), fetchJson('/numbers'), list.refresh()]);
-    const callers = customers.filter(({ phone }) => phone).map(({ name, phone }) => [`${name} · ${phone}`, phone]);
+    const [customers, numbers] = await Promise.all([
+      fetchJson('/customers'),
+      fetchJson('/numbers'),
+      list.refresh(),
+    ]);
+    const callers = customers
+      .filter(({ phone }) => phone)
+      .map(({ name, phone }) => [`${name} · ${phone}`, phone]);
     renderOptions(callerSelect, [...callers, ['Withheld number', '']]);
-    renderOptions(numberSelect, numbers.map(({ name, e164 }) => [`${name} · ${e164}`, e164]));
+    renderOptions(
+      numberSelect,
+      numbers.map(({ name, e164 }) => [`${name} · ${e164}`, e164]),
+    );
   }
 
-  const element = createElement('div', {}, createElement('section', { className: 'cards' }, dialler), list.element);
+  const element = createElement(
+    'div',
+    {},
+    createElement('section', { className: 'cards' }, dialler),
+    list.element,
+  );
   return { title: list.title, element, refresh };
 }
 
