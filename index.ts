@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { AppRoot } from '@/app/app-root';
+import { startCallHandling } from '@/app/call-startup';
 import { createPhoneServices } from '@/lib/device/phone-services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -9,4 +10,5 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bu
 
 const services = createPhoneServices(apiUrl);
 
+startCallHandling(services);
 registerRootComponent(() => createElement(AppRoot, { services }));

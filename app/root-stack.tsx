@@ -2,11 +2,13 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Portal } from 'react-native-paper';
 
+import { ActiveCallLayout } from '@/components/calls/active/active-call-layout';
 import { AdminGuard } from '@/components/more/admin-guard';
 
 import { accountScreens } from './routes/account';
 import { adminKnowledgeScreens, agendaScreens } from './routes/assistant';
 import { authGroups, createEntryGuard, sessionIndependentScreens } from './routes/auth';
+import { adminCallScreens, callScreens } from './routes/calls';
 import { inboxScreens } from './routes/inbox';
 import { adminTemplateScreens, sendScreens } from './routes/sends';
 import { adminSettingsScreens, settingsScreens } from './routes/settings';
@@ -19,7 +21,11 @@ import { Tabs } from './tabs';
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   // Sheets render in this host: above every screen, and below toasts and dialogs.
-  layout: ({ children }) => <Portal.Host>{children}</Portal.Host>,
+  layout: ({ children, state }) => (
+    <Portal.Host>
+      <ActiveCallLayout routeName={state.routes[state.index]?.name}>{children}</ActiveCallLayout>
+    </Portal.Host>
+  ),
   groups: {
     ...authGroups,
     Main: {
@@ -27,6 +33,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...inboxScreens,
+        ...callScreens,
         ...agendaScreens,
         ...sendScreens,
         ...accountScreens,
@@ -38,6 +45,7 @@ export const RootStack = createNativeStackNavigator({
       screenLayout: ({ children }) => <AdminGuard>{children}</AdminGuard>,
       screens: {
         ...adminSettingsScreens,
+        ...adminCallScreens,
         ...adminTemplateScreens,
         ...adminKnowledgeScreens,
       },

@@ -1,6 +1,7 @@
 import { configureApiClient } from '@/lib/api/client';
 import { startQueryRefetching } from '@/lib/api/query-client';
 import { restoreCaches, startCacheSaving } from '@/lib/cache/persistence';
+import { startCallEvents } from '@/lib/calls/server-events';
 import { registerServices, type Services } from '@/lib/device/services';
 import { startDirectorySync } from '@/lib/directory/directory-sync';
 import { useOutboxStore } from '@/lib/outbox/outbox-store';
@@ -15,8 +16,19 @@ import { startAppearanceSync, useAppearanceStore } from '@/lib/theme/appearance-
 import { useDraftStore } from '@/lib/threads/draft-store';
 import { startUntranslatedPrompt } from '@/lib/translation/untranslated-prompt';
 
-/** Register `services` and load the stored state that the first screen needs. */
-export async function initializeApp(services: Services): Promise<void> {
+const initializations = new WeakMap<Services, Promise<void>>();
+
+/**
+ * Register `services` and load the stored state that the first screen needs. The root component
+ * and the background tasks share one run.
+ */
+export function initializeApp(services: Services): Promise<void> {
+  const initialization = initializations.get(services) ?? loadStoredState(services);
+  initializations.set(services, initialization);
+  return initialization;
+}
+
+async function loadStoredState(services: Services): Promise<void> {
   registerServices(services);
   configureApiClient();
   await Promise.all([
@@ -36,6 +48,7 @@ export function startSubscriptions(): () => void {
     startQueryRefetching(),
     startMemberSubscriptions([
       startCacheSaving,
+      startCallEvents,
       startContactErasure,
       startDirectorySync,
       startUntranslatedPrompt,

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { AgendaScreen } from '@/components/agenda/agenda-screen';
+import { CallsScreen } from '@/components/calls/history/calls-screen';
+import { CallsTabBadge } from '@/components/calls/history/calls-tab-badge';
 import { InboxScreen } from '@/components/inbox/inbox-screen';
 import { InboxTabBadge } from '@/components/inbox/inbox-tab-badge';
 import { MoreScreen } from '@/components/more/more-screen';
@@ -19,6 +21,15 @@ export const Tabs = createBottomTabNavigator({
         icon: 'inbox-outline',
         activeIcon: 'inbox',
         badge: <InboxTabBadge />,
+      }),
+    },
+    Calls: {
+      screen: CallsScreen,
+      options: createTabOptions({
+        titleKey: 'calls.title',
+        icon: 'phone-outline',
+        activeIcon: 'phone',
+        badge: <CallsTabBadge />,
       }),
     },
     Agenda: {

@@ -4,6 +4,8 @@ import { phonePasskeyPrompt } from '@/lib/device/phone-passkey-prompt';
 import type { Services } from '@/lib/device/services';
 
 import { getDevelopmentApiUrl } from './api-url';
+import { systemCallScreen } from './browser-call-screen';
+import { browserWebRtc } from './browser-web-rtc';
 import { fakeAudioOutput } from './fakes/fake-audio-output';
 import { FakeDateTimePicker } from './fakes/fake-date-time-picker';
 import { fakeDocumentRenderer } from './fakes/fake-document-renderer';
@@ -25,4 +27,6 @@ export const services: Services = {
   pushGateway,
   secureStorage: fakeSecureStorage,
   systemAppearance: fakeSystemAppearance,
+  systemCallScreen,
+  webRtc: browserWebRtc,
 };

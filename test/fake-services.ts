@@ -1,5 +1,7 @@
 import { FakeDateTimePicker } from '@/dev/fakes/fake-date-time-picker';
 import { FakePushGateway } from '@/dev/fakes/fake-push-gateway';
+import { FakeSystemCallScreen } from '@/dev/fakes/fake-system-call-screen';
+import { FakeWebRtc } from '@/dev/fakes/fake-web-rtc';
 import type { SecureStorage } from '@/lib/device/secure-storage';
 import type { Services } from '@/lib/device/services';
 
@@ -32,5 +34,7 @@ export function createFakeServices(): Services {
     pushGateway: new FakePushGateway(),
     secureStorage: createFakeSecureStorage(),
     systemAppearance: { applyPreference: jest.fn() },
+    systemCallScreen: new FakeSystemCallScreen(),
+    webRtc: new FakeWebRtc(),
   };
 }

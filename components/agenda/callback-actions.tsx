@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CallButton } from '@/components/calls/call-button';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
 import type { CallbackResponse } from '@/lib/api/generated';
@@ -16,6 +17,14 @@ export function CallbackActions({ callback }: CallbackActionsProps) {
 
   return (
     <View style={styles.actions}>
+      {callback.status === 'booked' && (
+        <CallButton
+          {...callback.conversation}
+          conversationId={conversationId}
+          label={t('calls.callNow')}
+          style={styles.button}
+        />
+      )}
       <Button
         {...buttonProps}
         label={t('agenda.openConversation')}

@@ -1,6 +1,7 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CallButton } from '@/components/calls/call-button';
 import { PrivacySection } from '@/components/privacy/privacy-section';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -37,6 +38,12 @@ export function ContactForm({ conversation }: ContactFormProps) {
       }
     >
       <ContactSummary contact={conversation.contact} />
+      <CallButton
+        conversationId={conversation.id}
+        numberId={conversation.numberId}
+        contact={conversation.contact}
+        label={t('calls.call')}
+      />
       <Card padding="form">
         <FormTextField
           control={form.control}

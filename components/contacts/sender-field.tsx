@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { SelectField } from '@/components/ui/select-field';
 import type { NumberResponse } from '@/lib/api/generated';
-import { formatNumberName } from '@/lib/directory/display-names';
+import { formatNumberLabel, formatNumberName } from '@/lib/directory/display-names';
 import { formatPhoneNumber } from '@/lib/format/phone-numbers';
 
 type SenderFieldProps = {
@@ -23,9 +23,7 @@ export function SenderField({ numbers, selectedNumber, onSelect }: SenderFieldPr
       <SelectField
         label={label}
         fill="surface"
-        value={[selectedNumber.name, formatPhoneNumber(selectedNumber.e164)]
-          .filter(Boolean)
-          .join(' · ')}
+        value={formatNumberLabel(selectedNumber)}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet

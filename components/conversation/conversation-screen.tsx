@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useMarkCallsSeen } from '@/components/calls/use-unseen-calls';
 import { LoadErrorView } from '@/components/inbox/load-error-view';
 import { ScreenContainer } from '@/components/ui/screen-container';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -8,6 +9,7 @@ import { useStoreLoader } from '@/hooks/use-store-loader';
 import { hasErrorCode } from '@/lib/api/api-error';
 import { loadConversation } from '@/lib/inbox/conversation-actions';
 import { useCachedConversation } from '@/lib/inbox/inbox-store';
+import type { ComposerMode } from '@/lib/threads/draft-store';
 
 import { Composer } from './composer/composer';
 import { ChipStrip } from './header/chip-strip';
@@ -16,15 +18,20 @@ import { ThreadSkeleton } from './thread/thread-skeleton';
 import { ThreadView } from './thread/thread-view';
 
 /** With `messageId`, the thread opens at that message. */
-type ConversationScreenProps = StaticScreenProps<{ conversationId: string; messageId?: string }>;
+type ConversationScreenProps = StaticScreenProps<{
+  conversationId: string;
+  messageId?: string;
+  composerMode?: ComposerMode;
+}>;
 
 export function ConversationScreen({ route }: ConversationScreenProps) {
-  const { conversationId, messageId } = route.params;
+  const { conversationId, messageId, composerMode } = route.params;
   const { t } = useTranslation();
   const conversation = useCachedConversation(conversationId);
   const loader = useStoreLoader(['conversation', conversationId], () =>
     loadConversation(conversationId),
   );
+  useMarkCallsSeen(conversationId);
 
   if (!conversation || hasErrorCode(loader.error, 'not_found')) {
     return (
@@ -44,7 +51,7 @@ export function ConversationScreen({ route }: ConversationScreenProps) {
       <ConversationHeader conversation={conversation} />
       <ChipStrip conversation={conversation} />
       <ThreadView key={messageId} conversation={conversation} focusedMessageId={messageId} />
-      <Composer conversation={conversation} />
+      <Composer conversation={conversation} initialMode={composerMode} />
     </ScreenContainer>
   );
 }

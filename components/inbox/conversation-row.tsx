@@ -44,6 +44,7 @@ export const ConversationRow = memo(function ConversationRow({
 
   const { contact, unreadCount, labelIds, assigneeId } = conversation;
   const isUnread = unreadCount > 0;
+  const channel = conversation.lastMessage?.call ? 'call' : 'whatsapp';
   const hasLabels = labelIds.length > 0;
   const actions = listRowActions(conversation, () => onAssign(conversation));
 
@@ -54,7 +55,7 @@ export const ConversationRow = memo(function ConversationRow({
       onPress={() => navigation.navigate('Conversation', { conversationId })}
       style={styles.row}
     >
-      <Avatar personId={contact.id} name={contact.name} size={AVATAR_SIZE} channel="whatsapp" />
+      <Avatar personId={contact.id} name={contact.name} size={AVATAR_SIZE} channel={channel} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <AppText

@@ -2,12 +2,18 @@ import { ATTACHMENT_ICONS } from '@/components/attachments/attachment-icons';
 import type { IconName } from '@/constants/icons';
 import type { ColorToken } from '@/constants/theme';
 import type { MessagePreview, MessageResponse } from '@/lib/api/generated';
+import { getCallOutcome } from '@/lib/calls/call-labels';
 import { i18n } from '@/lib/i18n';
 
 type PreviewContent = { text: string; icon?: IconName; iconColor?: ColorToken };
 
 /** Summarise `message` in one line, according to its kind. */
 export function getPreviewContent(message: MessagePreview | MessageResponse): PreviewContent {
+  if (message.kind === 'call' && message.call) {
+    const { title, icon, tone } = getCallOutcome({ ...message.call, direction: message.direction });
+    return { text: title, icon, iconColor: tone === 'error' ? 'error' : undefined };
+  }
+
   const fileKind =
     ('attachment' in message ? message.attachment?.kind : message.attachmentKind) ?? 'document';
   const bodyOrFileKind = message.body || i18n.t(`files.kinds.${fileKind}`);
@@ -25,6 +31,12 @@ export function getPreviewContent(message: MessagePreview | MessageResponse): Pr
       return { text: message.body || i18n.t('thread.location'), icon: 'map-marker-outline' };
     case 'contacts':
       return { text: message.body || i18n.t('thread.contactCard'), icon: 'account-box-outline' };
+    case 'voicemail':
+      return {
+        text: message.body || i18n.t('calls.voicemail.title'),
+        icon: 'voicemail',
+        iconColor: 'error',
+      };
     case 'note':
       return { text: bodyOrFileKind, icon: 'lock-outline', iconColor: 'onNoteContainer' };
     default:

@@ -8,6 +8,7 @@ import { spacing, type ColorToken } from '@/constants/theme';
 import { useColleagueName } from '@/hooks/use-colleague-name';
 import { useSessionUser } from '@/hooks/use-session-user';
 import type { ConversationResponse, MessageStatus } from '@/lib/api/generated';
+import { getReaderSummary } from '@/lib/calls/call-labels';
 import { useOutboxStore } from '@/lib/outbox/outbox-store';
 import { getPendingMessage } from '@/lib/outbox/pending-message';
 import { getReaderText } from '@/lib/translation/message-texts';
@@ -34,12 +35,14 @@ export function RowPreview({ conversation }: RowPreviewProps) {
   const authorName = useColleagueName(message?.authorId);
 
   const { language } = useSessionUser();
+  const summary = message?.call && getReaderSummary(message.call, language);
   const content =
-    message && getPreviewContent({ ...message, body: getReaderText(message, language) });
+    message && getPreviewContent({ ...message, body: summary ?? getReaderText(message, language) });
   const isFromAssistant = message?.authorType === 'ai';
   const isTranslated = !isFromAssistant && Boolean(message?.translations?.[language]);
   const isStoredNote = message?.kind === 'note' && !outboxItem;
-  const status = message?.direction === 'out' && !isStoredNote ? message.status : undefined;
+  const status =
+    message?.direction === 'out' && !isStoredNote && !message.call ? message.status : undefined;
   const isUnread = conversation.unreadCount > 0;
 
   function renderText() {

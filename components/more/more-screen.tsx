@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CallsSection } from '@/components/calls/settings/calls-section';
 import { ScreenContainer } from '@/components/ui/screen-container';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { TabHeader } from '@/components/ui/tab-header';
@@ -23,6 +24,7 @@ export function MoreScreen() {
         <ProfileCard />
         <WorkSection />
         {isAdmin && <AdminSection />}
+        <CallsSection />
         <AccountSection />
         <SecuritySection />
       </ScrollContent>

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { TelephonySection } from '@/components/calls/settings/telephony-section';
 import { OutOfHoursSection } from '@/components/templates/out-of-hours-section';
 import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
@@ -44,6 +45,7 @@ function NumberSettingsForm({ number }: NumberSettingsFormProps) {
       <AiModeSection control={control} />
       <NumberDetailsSection control={control} number={number} />
       <OutOfHoursSection control={control} number={number} />
+      <TelephonySection numberId={number.id} />
       {number.status !== 'unlinked' && <ConnectionSection numberId={number.id} />}
     </FormScreen>
   );

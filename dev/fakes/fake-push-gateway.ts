@@ -1,5 +1,12 @@
+import { randomUUID } from 'expo-crypto';
+
 import type { DeviceTokenKind } from '@/lib/api/generated';
-import type { PushGateway, PushNotification, PushPermission } from '@/lib/device/push-gateway';
+import type {
+  CallPushHandler,
+  PushGateway,
+  PushNotification,
+  PushPermission,
+} from '@/lib/device/push-gateway';
 import { useInboxStore } from '@/lib/inbox/inbox-store';
 
 type NotificationHandler = (notification: PushNotification) => void;
@@ -10,6 +17,18 @@ export class FakePushGateway implements PushGateway {
   registeredTokens = new Map<DeviceTokenKind, string>();
   private handlers = new Set<NotificationHandler>();
   private launchNotification?: PushNotification;
+  private callPushHandler?: CallPushHandler;
+
+  /** Simulate the push of `callId`, or of a ring test. Resolves when that call has finished. */
+  async fireCallPush(callId?: string) {
+    const payload = {
+      type: callId ? 'call.ringing' : 'call.test',
+      callId: callId ?? randomUUID(),
+      callerName: 'Pushed caller',
+      handle: '+31655500100',
+    };
+    await this.callPushHandler?.({ payload, isDisplayed: false });
+  }
 
   /** Simulate a tap on a notification of `conversationId`, by default the first cached one. */
   tapNotification(conversationId = Object.keys(useInboxStore.getState().conversationsById)[0]) {
@@ -49,6 +68,10 @@ export class FakePushGateway implements PushGateway {
     if (this.launchNotification) handler(this.launchNotification);
     this.launchNotification = undefined;
     return () => void this.handlers.delete(handler);
+  }
+
+  setCallPushHandler(handler: CallPushHandler) {
+    this.callPushHandler = handler;
   }
 
   /** The fake displays no notification. */

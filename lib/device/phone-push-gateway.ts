@@ -6,6 +6,7 @@ import { registerDeviceToken } from '@/lib/api/generated';
 import { getInterfaceLanguage, i18n } from '@/lib/i18n';
 import { isConversationOpen } from '@/lib/push/open-conversation';
 
+import { setPhoneCallPushHandler, subscribeToVoipToken } from './phone-call-pushes';
 import type { PushGateway, PushPermission } from './push-gateway';
 
 /** The server names this channel in every Android notification. */
@@ -47,7 +48,11 @@ export const phonePushGateway: PushGateway = {
     // This rejects without a network, and on Android in a build without google-services.json.
     Notifications.getDevicePushTokenAsync().then(handleToken, () => undefined);
     const subscription = Notifications.addPushTokenListener(handleToken);
-    return () => subscription.remove();
+    const unsubscribeFromVoipToken = subscribeToVoipToken((token) => handler(token, 'voip'));
+    return () => {
+      subscription.remove();
+      unsubscribeFromVoipToken();
+    };
   },
 
   async register(token, kind) {
@@ -78,6 +83,8 @@ export const phonePushGateway: PushGateway = {
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
+
+  setCallPushHandler: setPhoneCallPushHandler,
 
   async dismissNotifications(conversationId) {
     for (const { request } of await Notifications.getPresentedNotificationsAsync()) {

@@ -7,6 +7,8 @@ import { phonePasskeyPrompt } from './phone-passkey-prompt';
 import { phonePushGateway } from './phone-push-gateway';
 import { phoneSecureStorage } from './phone-secure-storage';
 import { phoneSystemAppearance } from './phone-system-appearance';
+import { phoneSystemCallScreen } from './phone-system-call-screen';
+import { phoneWebRtc } from './phone-web-rtc';
 import type { Services } from './services';
 
 export function createPhoneServices(apiUrl: string): Services {
@@ -21,5 +23,7 @@ export function createPhoneServices(apiUrl: string): Services {
     pushGateway: phonePushGateway,
     secureStorage: phoneSecureStorage,
     systemAppearance: phoneSystemAppearance,
+    systemCallScreen: phoneSystemCallScreen,
+    webRtc: phoneWebRtc,
   };
 }

@@ -8,6 +8,12 @@ export type PushNotification = {
   data: Record<string, unknown>;
 };
 
+/** `isDisplayed` is true on iOS, where native code shows the call before JavaScript runs. */
+export type CallPush = { payload: unknown; isDisplayed: boolean };
+
+/** An app that the push has started keeps running until the promise settles. */
+export type CallPushHandler = (push: CallPush) => Promise<void>;
+
 export interface PushGateway {
   getPermission(): Promise<PushPermission>;
   /** Show the system prompt, if the system still allows it. */
@@ -20,6 +26,8 @@ export interface PushGateway {
   unregister(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the unsubscribe function. */
   onNotification(handler: (notification: PushNotification) => void): () => void;
+  /** Call this once, at module scope. Also reports the push that launched the app. */
+  setCallPushHandler(handler: CallPushHandler): void;
   /** Remove the displayed notifications of `conversationId`, or all of them. */
   dismissNotifications(conversationId?: string): Promise<void>;
 }

@@ -7,6 +7,8 @@ import type { PasskeyPrompt } from './passkey-prompt';
 import type { PushGateway } from './push-gateway';
 import type { SecureStorage } from './secure-storage';
 import type { SystemAppearance } from './system-appearance';
+import type { SystemCallScreen } from './system-call-screen';
+import type { WebRtc } from './web-rtc';
 
 /** The API address and native capabilities that an entry point passes to the app. */
 export type Services = {
@@ -21,6 +23,8 @@ export type Services = {
   pushGateway: PushGateway;
   secureStorage: SecureStorage;
   systemAppearance: SystemAppearance;
+  systemCallScreen: SystemCallScreen;
+  webRtc: WebRtc;
 };
 
 let registeredServices: Services | undefined;

@@ -12,3 +12,8 @@ export function formatContactName({
 export function formatNumberName({ name, e164 }: Pick<NumberResponse, 'name' | 'e164'>): string {
   return name || formatPhoneNumber(e164);
 }
+
+/** "Service NL · +31 77 555 0142", or only the digits of a number without a name. */
+export function formatNumberLabel({ name, e164 }: Pick<NumberResponse, 'name' | 'e164'>): string {
+  return [name, formatPhoneNumber(e164)].filter(Boolean).join(' · ');
+}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CallButton } from '@/components/calls/call-button';
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
@@ -55,6 +56,11 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps) {
           </View>
         </View>
       </Touchable>
+      <CallButton
+        conversationId={conversation.id}
+        numberId={conversation.numberId}
+        contact={contact}
+      />
       <OverflowMenu conversation={conversation} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { CallMessage } from '@/components/calls/call-message';
 import { QuoteMessage } from '@/components/quotes/quote-message';
 import { TemplateMessage } from '@/components/templates/template-message';
 import type { MessageResponse } from '@/lib/api/generated';
@@ -26,13 +27,16 @@ export function MessageContent({ message }: MessageContentProps) {
       return <LocationMessage message={message} />;
     case 'contacts':
       return <ContactsMessage message={message} />;
+    case 'call':
+    case 'voicemail':
+      return <CallMessage message={message} />;
     case 'note':
       return <NoteMessage message={message} />;
     case 'activity':
       return <ActivityLine message={message} />;
     default:
       // A kind without a case fails the type check. A kind from a newer server gets the placeholder.
-      message.kind satisfies 'unsupported' | 'call' | 'voicemail';
+      message.kind satisfies 'unsupported';
       return <UnsupportedMessage message={message} />;
   }
 }

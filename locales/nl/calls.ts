@@ -1,0 +1,123 @@
+import type { calls as english } from '../en/calls';
+
+export const calls: typeof english = {
+  title: 'Oproepen',
+  call: 'Bellen',
+  callNow: 'Nu bellen',
+  callContact: '{{name}} bellen',
+  setUp: 'Instellen',
+  loadFailed: 'Kon je oproepen niet laden',
+  offline: 'Je kunt weer bellen zodra je verbinding hebt.',
+  markAllSeen: 'Alles als gezien markeren',
+  withheld: 'Anoniem nummer',
+  incoming: 'Inkomende oproep',
+  outgoing: 'Uitgaande oproep',
+  missed: 'Gemiste oproep',
+  seconds: '{{seconds}} sec',
+  minutes: '{{minutes}} min',
+  filters: { recent: 'Recent', missed: 'Gemist' },
+  empty: {
+    recent: {
+      title: 'Nog geen oproepen',
+      message: 'Oproepen van en naar je zakelijke nummers komen hier te staan.',
+    },
+    missed: {
+      title: 'Geen gemiste oproepen',
+      message: 'Oproepen die niemand opnam komen hier te staan.',
+    },
+    voicemail: { title: 'Geen voicemails', message: 'Ingesproken berichten komen hier te staan.' },
+  },
+  notSetUp: {
+    title: 'Bellen is niet ingesteld',
+    message: 'Vraag degene die jullie Crewline-server beheert om bellen aan te zetten.',
+  },
+  noNumber: {
+    title: 'Geen nummer om mee te bellen',
+    admin: 'Controleer het SIP-account van een nummer.',
+    agent: 'Vraag een beheerder een nummer te verbinden.',
+  },
+  results: {
+    cancelled: 'Oproep geannuleerd',
+    no_answer: 'Geen gehoor',
+    busy: 'In gesprek',
+    invalid_number: 'Nummer niet in gebruik',
+    carrier_error: 'Oproep mislukt',
+    connection_lost: 'Verbinding verbroken',
+  },
+  outOfHours: {
+    sent: 'Bericht buiten openingstijd verstuurd',
+    not_delivered: 'Bericht buiten openingstijd niet bezorgd',
+    sent_recently: 'Bericht buiten openingstijd al eerder verstuurd',
+    opted_out: 'Geen bericht buiten openingstijd: afgemeld',
+    withheld: 'Geen bericht buiten openingstijd: anoniem nummer',
+    no_template: 'Geen bericht buiten openingstijd ingesteld',
+  },
+  voicemail: {
+    title: 'Voicemail',
+    cardTitle: 'Gemist, met voicemail',
+    listen: 'Voicemail beluisteren',
+    summary: 'Samenvatting',
+    expand: 'Hele tekst',
+    collapse: 'Minder tonen',
+    noTranscript: {
+      pending: 'Tekst wordt uitgeschreven…',
+      ready: 'Er zijn geen woorden herkend.',
+      failed: 'Uitschrijven is niet gelukt. Je kunt wel luisteren.',
+    },
+  },
+  keypad: {
+    open: 'Toetsen',
+    title: 'Nieuwe oproep',
+    from: 'Bellen met',
+    fromHint: 'Klanten zien dit nummer, nooit je mobiele nummer.',
+    paste: 'Nummer plakken',
+    deleteDigit: 'Laatste cijfer wissen',
+  },
+  active: {
+    connecting: 'Verbinden…',
+    dialling: 'Bellen…',
+    reconnecting: 'Opnieuw verbinden…',
+    onHold: 'In de wacht',
+    ended: 'Oproep beëindigd',
+    resume: 'Hervatten',
+    mute: 'Dempen',
+    speaker: 'Luidspreker',
+    thread: 'Berichten',
+    addNote: 'Notitie',
+    callback: 'Terugbellen',
+    hangUp: 'Ophangen',
+    hideKeypad: 'Toetsen verbergen',
+    minimise: 'Oproep verkleinen',
+    return: 'Terug naar oproep',
+    lastVoicemail: 'Laatste voicemail',
+    notification: 'Oproep bezig',
+  },
+  permission: {
+    allow: 'Toestaan',
+    banner: 'Je kunt op deze telefoon nog niet opnemen.',
+    microphoneDenied: {
+      title: 'Microfoon staat uit',
+      message:
+        'Zonder microfoon horen klanten je niet. Sta de microfoon voor Crewline toe in de instellingen van je telefoon.',
+    },
+    phoneDenied: {
+      title: 'Telefoontoegang staat uit',
+      message:
+        'Die is nodig om over te gaan als een gewone oproep. Sta Telefoon toe onder Rechten in de instellingen van je telefoon.',
+    },
+    phoneAccountDisabled: {
+      title: 'Oproepaccount staat uit',
+      message: 'Android laat Crewline pas overgaan als je het aanzet onder Oproepaccounts.',
+    },
+  },
+  receive: { title: 'Oproepen ontvangen', hint: 'Ga over als een klant belt' },
+  test: {
+    title: 'Testoproep',
+    hint: 'Controleer of deze telefoon overgaat',
+    caller: 'Crewline-testoproep',
+    scheduled: 'Over {{seconds}} seconden gaat je telefoon. Vergrendel hem gerust.',
+    scheduledWithoutPush:
+      'Over {{seconds}} seconden gaat je telefoon. Dat werkt alleen als Crewline open is.',
+    passed: 'Je telefoon gaat goed over',
+  },
+};
