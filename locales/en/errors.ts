@@ -63,6 +63,7 @@ export const errors = {
   language_model_not_configured: 'AI and translation aren’t set up on your firm’s server.',
   translation_failed: 'This couldn’t be translated.',
   quote_draft_failed: 'The AI couldn’t draft a quote. Try again, or start with a blank one.',
+  outside_sharing_window: 'Your location isn’t shared at this time.',
   callback_in_past: 'Choose a time in the future.',
   callback_already_booked: 'This conversation already has a callback.',
   calls_not_configured: 'Calls aren’t set up on your firm’s server.',

@@ -63,6 +63,7 @@ export const errors: typeof english = {
   language_model_not_configured: 'AI en vertalen zijn niet ingesteld op de server van je bedrijf.',
   translation_failed: 'Dit kon niet worden vertaald.',
   quote_draft_failed: 'De AI kon geen offerte opstellen. Probeer het opnieuw of begin zelf.',
+  outside_sharing_window: 'Je locatie wordt op dit moment niet gedeeld.',
   callback_in_past: 'Kies een tijdstip in de toekomst.',
   callback_already_booked: 'Dit gesprek heeft al een terugbelafspraak.',
   calls_not_configured: 'Bellen is niet ingesteld op de server van je bedrijf.',

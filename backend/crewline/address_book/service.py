@@ -23,11 +23,13 @@ from crewline.numbers.models import BusinessNumber
 async def update_contact(
     session: AsyncSession, *, org_id: UUID, contact_id: UUID, request: ContactUpdateRequest
 ) -> Contact:
-    contact = await _lock_contact(session, org_id, contact_id)
+    contact = await lock_contact(session, org_id, contact_id)
     if request.name is not None:
         contact.name = request.name or None
         contact.is_name_set_by_staff = contact.name is not None
     if request.address is not None:
+        if contact.address not in (None, request.address):
+            contact.point = None
         contact.address = request.address or None
     if request.language is not None:
         contact.language = request.language
@@ -54,7 +56,7 @@ async def start_conversation(
         session, BusinessNumber, org_id=org_id, entity_id=request.number_id
     )
     if request.contact_id is not None:
-        contact = await _lock_contact(session, org_id, request.contact_id)
+        contact = await lock_contact(session, org_id, request.contact_id)
         conversation = await lock_or_create_conversation(session, number=number, contact=contact)
     else:
         phone_e164 = parse_phone_number(request.phone_number or "", country=number.country)
@@ -67,7 +69,7 @@ async def start_conversation(
     return conversation
 
 
-async def _lock_contact(session: AsyncSession, org_id: UUID, contact_id: UUID) -> Contact:
+async def lock_contact(session: AsyncSession, org_id: UUID, contact_id: UUID) -> Contact:
     return await get_org_entity(
         session, Contact, org_id=org_id, entity_id=contact_id, for_update=True
     )

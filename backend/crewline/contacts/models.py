@@ -3,7 +3,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from crewline.core.models import Base, CreatedAt, OrgId, PrimaryKey
+from crewline.core.geography import GeoPoint
+from crewline.core.models import Base, CreatedAt, OrgId, PrimaryKey, PydanticJson
 
 
 class Contact(Base):
@@ -18,6 +19,8 @@ class Contact(Base):
     name: Mapped[str | None]
     is_name_set_by_staff: Mapped[bool] = mapped_column(default=False)
     address: Mapped[str | None]
+    # The coordinates of address, saved by staff on the team map.
+    point: Mapped[GeoPoint | None] = mapped_column(PydanticJson(GeoPoint))
     language: Mapped[str]
     is_language_set_by_staff: Mapped[bool] = mapped_column(default=False, server_default="false")
     # Broadcasts skip the contact while this is set.

@@ -74,6 +74,9 @@ class ErrorCode(StrEnum):
     CALLBACK_IN_PAST = auto()
     CALLBACK_ALREADY_BOOKED = auto()
 
+    # Location sharing
+    OUTSIDE_SHARING_WINDOW = auto()
+
     # Calls
     CALLS_NOT_CONFIGURED = auto()
     SIP_NOT_REGISTERED = auto()

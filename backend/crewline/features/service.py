@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -8,6 +8,7 @@ from crewline.core.errors import ErrorCode, ForbiddenError
 from crewline.core.events import record_event
 from crewline.features.models import FeatureFlag, FeatureKey
 from crewline.features.schemas import FeatureResponse, FeatureUpdatedEvent
+from crewline.positions.models import Position
 
 
 async def list_features(session: AsyncSession, *, org_id: UUID) -> list[FeatureResponse]:
@@ -33,6 +34,8 @@ async def set_feature(
         .values(org_id=org_id, key=key, enabled=enabled)
         .on_conflict_do_update(index_elements=["org_id", "key"], set_={"enabled": enabled})
     )
+    if key == FeatureKey.TEAM_MAP and not enabled:
+        await session.execute(delete(Position).filter_by(org_id=org_id))
     feature = FeatureResponse(key=key, enabled=enabled)
     record_event(session, FeatureUpdatedEvent(data=feature), org_id=org_id)
     return feature

@@ -21,6 +21,7 @@ from crewline.features.schemas import FeatureUpdatedEvent
 from crewline.hours.schemas import HoursUpdatedEvent, ShiftsUpdatedEvent
 from crewline.knowledge.schemas import KnowledgeUpdatedEvent
 from crewline.labels.schemas import LabelDeletedEvent, LabelUpdatedEvent
+from crewline.locations.schemas import SharingUpdatedEvent
 from crewline.messages.schemas import (
     MentionNewEvent,
     MessageNewEvent,
@@ -60,6 +61,7 @@ EVENT_TYPES = (
     ShiftsUpdatedEvent,
     HoursUpdatedEvent,
     FeatureUpdatedEvent,
+    SharingUpdatedEvent,
     QuoteUpdatedEvent,
     ScheduleUpdatedEvent,
     TemplateDeletedEvent,

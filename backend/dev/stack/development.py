@@ -23,6 +23,9 @@ EXPO_SERVICE = Service(
     working_directory=EXPO_PROJECT_DIRECTORY,
     is_interactive=True,
 )
+POSITION_REFRESH_SERVICE = Service(
+    "Position refresh", [sys.executable, "-m", "dev.stack.position_refresh"]
+)
 
 
 def format_summary() -> str:
@@ -51,7 +54,7 @@ def run_development_stack(*, should_reset: bool) -> None:
     require_free_ports([*server_services, EXPO_SERVICE])
     with Supervisor() as supervisor:
         prepare_data(settings, should_reset=should_reset)
-        supervisor.start_services(server_services)
+        supervisor.start_services([*server_services, POSITION_REFRESH_SERVICE])
         print(format_summary(), flush=True)
         supervisor.start_services([EXPO_SERVICE])
         supervisor.wait_until_stopped()

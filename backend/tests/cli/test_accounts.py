@@ -1,18 +1,6 @@
-import asyncio
-
-import pytest
-from click.testing import CliRunner
-
-from crewline.cli.main import cli
 from tests.support.accounts import EMAIL, enable_totp, get_link_token, post_login
 
 CREATE_ORGANISATION = ["create-organisation", "--name=Brouwer", f"--admin-email={EMAIL}"]
-
-
-@pytest.fixture
-def run_command(context, monkeypatch):
-    monkeypatch.setattr("crewline.cli.context.load_settings", lambda: context.settings)
-    return lambda *arguments: asyncio.to_thread(CliRunner().invoke, cli, arguments)
 
 
 async def test_create_organisation_prints_the_invitation_of_its_admin(client, run_command):

@@ -1,0 +1,1 @@
+"""Resolves an address from contacts' saved points, shared locations and postal codes."""

@@ -1,0 +1,1 @@
+"""The tables of location sharing. The rules are in crewline.locations."""
