@@ -1,6 +1,6 @@
 import click
 
-from crewline.cli import accounts, calls
+from crewline.cli import accounts, calls, postal_codes
 
 
 @click.group()
@@ -11,3 +11,4 @@ def cli() -> None:
 cli.add_command(accounts.create_organisation)
 cli.add_command(accounts.reset_mfa)
 cli.add_command(calls.run_call_controller)
+cli.add_command(postal_codes.import_postal_codes)

@@ -20,6 +20,7 @@ from dev.seed.conversations import seed_conversations
 from dev.seed.hours import seed_hours
 from dev.seed.knowledge import seed_knowledge
 from dev.seed.labels import seed_labels
+from dev.seed.locations import seed_addresses, seed_locations
 from dev.seed.numbers import seed_numbers
 from dev.seed.organisations import seed_organisations
 from dev.seed.sends import seed_quotes, seed_scheduled_sends
@@ -42,6 +43,8 @@ SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_templates,
     seed_quotes,
     seed_scheduled_sends,
+    seed_locations,
+    seed_addresses,
 ]
 
 
