@@ -1,7 +1,18 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
 import { APP_URL, PHONE_VIEWPORT, PORT_OFFSET } from './e2e/support/environment';
+
+export const testStack = {
+  command: 'poetry -C backend run python -m dev.stack.e2e',
+  env: {
+    CREWLINE_DEV_DATABASE_NAME: 'crewline_e2e',
+    CREWLINE_DEV_PORT_OFFSET: String(PORT_OFFSET),
+  },
+  wait: { stdout: /The test stack is ready/ },
+  timeout: 600_000,
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+} satisfies PlaywrightTestConfig['webServer'];
 
 export default defineConfig({
   tsconfig: 'e2e/tsconfig.json',
@@ -31,14 +42,5 @@ export default defineConfig({
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
-  webServer: {
-    command: 'poetry -C backend run python -m dev.stack.e2e',
-    env: {
-      CREWLINE_DEV_DATABASE_NAME: 'crewline_e2e',
-      CREWLINE_DEV_PORT_OFFSET: String(PORT_OFFSET),
-    },
-    wait: { stdout: /The test stack is ready/ },
-    timeout: 600_000,
-    gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
-  },
+  webServer: testStack,
 });

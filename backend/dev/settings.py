@@ -4,6 +4,8 @@ import os
 from pathlib import Path
 from typing import Any
 
+from pydantic import SecretStr
+
 from crewline.core.settings import Settings
 from dev.database import build_database_url
 
@@ -53,3 +55,11 @@ def create_dev_settings(database_name: str = DATABASE_NAME, **overrides: Any) ->
         "whatsapp_api_url": f"http://127.0.0.1:{SIMULATOR_PORT}/v26.0",
     }
     return DevelopmentSettings(**(values | overrides))
+
+
+def build_environment_variables(settings: Settings) -> dict[str, str]:
+    """Return the variables from which a production entry point loads settings."""
+    return {
+        name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
+        for name, value in settings.model_dump(exclude_unset=True).items()
+    }

@@ -11,6 +11,7 @@ from dev.stack.services import (
     EXPO_ENVIRONMENT,
     EXPO_EXECUTABLE,
     EXPO_PROJECT_DIRECTORY,
+    FAKE_CARRIER_SERVICE,
     UVICORN,
     WEB_EXPORT_DIRECTORY,
     list_server_services,
@@ -32,11 +33,14 @@ def export_web_app(api_url: str) -> None:
     )
 
 
-def main() -> None:
+def run_test_stack(call_service: Service) -> None:
     if "CREWLINE_DEV_DATABASE_NAME" not in os.environ:
         sys.exit("Set CREWLINE_DEV_DATABASE_NAME: this command replaces that database.")
     settings = create_dev_settings()
-    services = [*list_server_services(settings, api_options=[]), PREVIEW_SERVICE]
+    services = [
+        *list_server_services(settings, api_options=[], call_service=call_service),
+        PREVIEW_SERVICE,
+    ]
     require_free_ports(services)
     with Supervisor() as supervisor:
         prepare_data(settings, should_reset=True)
@@ -48,4 +52,4 @@ def main() -> None:
 
 
 if __name__ == "__main__":
-    main()
+    run_test_stack(FAKE_CARRIER_SERVICE)

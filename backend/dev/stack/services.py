@@ -27,7 +27,9 @@ FAKE_CARRIER_SERVICE = Service(
 )
 
 
-def list_server_services(settings: Settings, *, api_options: list[str]) -> list[Service]:
+def list_server_services(
+    settings: Settings, *, api_options: list[str], call_service: Service = FAKE_CARRIER_SERVICE
+) -> list[Service]:
     simulator_environment = {
         "SIMULATOR_API_URL": f"http://127.0.0.1:{API_PORT}",
         "SIMULATOR_APP_SECRET": settings.whatsapp_app_secret.get_secret_value(),
@@ -45,5 +47,5 @@ def list_server_services(settings: Settings, *, api_options: list[str]) -> list[
         # Forking is unreliable on macOS, hence the solo pool.
         Service("Worker", [*CELERY, "worker", "--pool=solo"]),
         Service("Beat", [*CELERY, "beat"]),
-        FAKE_CARRIER_SERVICE,
+        call_service,
     ]

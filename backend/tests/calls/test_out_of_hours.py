@@ -95,5 +95,7 @@ async def test_card_reports_a_failed_delivery(
 
     call = await calls.miss_call()
     await run_jobs()
+    await simulator.flush_webhooks()
+    await run_jobs()
 
     assert await fetch_result(agent_client, call) == "not_delivered"

@@ -34,7 +34,7 @@ FORMATS_BY_CONTENT_TYPE = {
 }
 # The audio path opens shortly after the answer, which would cut off the first word.
 GREETING_PAUSE = generate_silence(0.5)
-RECORDING_TONE = generate_tone(1000, 0.4)
+RECORDING_TONE = generate_tone(1000, 0.6)
 
 
 async def load_greeting_audio(context: ServerContext, number_id: UUID) -> bytes:
