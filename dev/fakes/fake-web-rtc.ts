@@ -3,7 +3,7 @@ import type { AudioConnection, PeerConnection, WebRtc } from '@/lib/device/web-r
 const FAKE_SDP = 'v=0\r\no=- 0 0 IN IP4 0.0.0.0\r\ns=fake\r\nt=0 0\r\n';
 
 /** Negotiates without a microphone or a network connection. */
-class FakePeerConnection implements PeerConnection {
+export class FakePeerConnection implements PeerConnection {
   connectionState = 'new';
   iceGatheringState = 'complete';
   localDescription: { sdp: string } | null = null;
