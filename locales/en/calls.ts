@@ -1,6 +1,7 @@
 export const calls = {
   title: 'Calls',
   call: 'Call',
+  callFromBusiness: 'Call from a business number',
   callNow: 'Call now',
   callContact: 'Call {{name}}',
   setUp: 'Set up',

@@ -3,6 +3,7 @@ import type { calls as english } from '../en/calls';
 export const calls: typeof english = {
   title: 'Oproepen',
   call: 'Bellen',
+  callFromBusiness: 'Bellen met zakelijk nummer',
   callNow: 'Nu bellen',
   callContact: '{{name}} bellen',
   setUp: 'Instellen',

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { parseIncompletePhoneNumber } from 'libphonenumber-js/min';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +35,7 @@ export function KeypadScreen({ route }: KeypadScreenProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const circleStyle = useCircleStyle();
-  const [digits, setDigits] = useState(route.params?.phoneNumber ?? '');
+  const [digits, setDigits] = useState(parseIncompletePhoneNumber(route.params?.phoneNumber ?? ''));
   const [selectedNumberId, setSelectedNumberId] = useState<string>();
   const settings = useQuery(getCallSettingsOptions());
   const allNumbers = useDirectoryStore((state) => state.numbers);

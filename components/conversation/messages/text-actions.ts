@@ -18,11 +18,13 @@ export async function showPhoneNumberActions(phoneNumber: string): Promise<void>
     message: i18n.t('thread.phone.message'),
     choices: [
       { value: 'converse', label: i18n.t('contacts.newConversation.title') },
+      { value: 'call', label: i18n.t('calls.callFromBusiness') },
       { value: 'dial', label: i18n.t('thread.phone.dial') },
       { value: 'copy', label: i18n.t('common.copy') },
     ],
   });
   if (action === 'converse') navigationRef.navigate('NewConversation', { query: phoneNumber });
+  if (action === 'call') navigationRef.navigate('Keypad', { phoneNumber });
   if (action === 'dial') openLink(`tel:${phoneNumber.replace(/[^+\d]/g, '')}`);
   if (action === 'copy') await copyText(phoneNumber);
 }
