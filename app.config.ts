@@ -27,6 +27,7 @@ export default function createConfig({ config }: ConfigContext): ConfigContext['
         },
       ],
     },
+    extra: { ...config.extra, hasGoogleMapsKey: Boolean(mapsApiKey) },
     plugins: [
       ...(config.plugins ?? []),
       [

@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import { AppRoot } from '@/app/app-root';
 import { startCallHandling } from '@/app/call-startup';
+import { registerLocationTask } from '@/app/location-startup';
 import { createPhoneServices } from '@/lib/device/phone-services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -11,4 +12,5 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bu
 const services = createPhoneServices(apiUrl);
 
 startCallHandling(services);
+registerLocationTask(services);
 registerRootComponent(() => createElement(AppRoot, { services }));

@@ -10,6 +10,7 @@ import { adminKnowledgeScreens, agendaScreens } from './routes/assistant';
 import { authGroups, createEntryGuard, sessionIndependentScreens } from './routes/auth';
 import { adminCallScreens, callScreens } from './routes/calls';
 import { inboxScreens } from './routes/inbox';
+import { locationGroup } from './routes/locations';
 import { adminTemplateScreens, sendScreens } from './routes/sends';
 import { adminSettingsScreens, settingsScreens } from './routes/settings';
 import { Tabs } from './tabs';
@@ -40,6 +41,7 @@ export const RootStack = createNativeStackNavigator({
         ...settingsScreens,
       },
     },
+    Locations: locationGroup,
     Admin: {
       if: createEntryGuard('main'),
       screenLayout: ({ children }) => <AdminGuard>{children}</AdminGuard>,

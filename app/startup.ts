@@ -4,6 +4,8 @@ import { restoreCaches, startCacheSaving } from '@/lib/cache/persistence';
 import { startCallEvents } from '@/lib/calls/server-events';
 import { registerServices, type Services } from '@/lib/device/services';
 import { startDirectorySync } from '@/lib/directory/directory-sync';
+import { useSharingStore } from '@/lib/location/sharing-store';
+import { startLocationSharing } from '@/lib/location/sharing-sync';
 import { useOutboxStore } from '@/lib/outbox/outbox-store';
 import { startOutboxSending } from '@/lib/outbox/sender';
 import { startContactErasure } from '@/lib/privacy/contact-erasure';
@@ -36,6 +38,7 @@ async function loadStoredState(services: Services): Promise<void> {
     useAppearanceStore.persist.rehydrate(),
     useOutboxStore.persist.rehydrate(),
     useDraftStore.persist.rehydrate(),
+    useSharingStore.persist.rehydrate(),
   ]);
   await restoreCaches();
 }
@@ -51,6 +54,7 @@ export function startSubscriptions(): () => void {
       startCallEvents,
       startContactErasure,
       startDirectorySync,
+      startLocationSharing,
       startUntranslatedPrompt,
       startOutboxSending,
       startPushRegistration,

@@ -6,7 +6,7 @@ const SURFACE_TOKENS = ['background', 'surface', 'surfaceVariant'];
 const TOKEN_PAIRS = [
   ...TEXT_TOKENS.flatMap((text) => SURFACE_TOKENS.map((surface) => [text, surface])),
   ...Object.values(tones).map(({ foreground, container }) => [foreground, container]),
-  ...['primary', 'positiveFill', 'negativeFill'].map((fill) => ['onPrimary', fill]),
+  ...['primary', 'positiveFill', 'negativeFill', 'neutralFill'].map((fill) => ['onPrimary', fill]),
   ['onPrimarySubtle', 'primary'],
 ];
 

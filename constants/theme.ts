@@ -26,6 +26,7 @@ export const lightColors = {
   onNoteContainer: '#6B5200',
   positiveFill: '#17833F',
   negativeFill: '#D1302A',
+  neutralFill: '#5C697E',
   backdrop: '#0A132280',
 };
 
@@ -60,6 +61,7 @@ export const darkColors: ColorTokens = {
   onNoteContainer: '#F7DC7A',
   positiveFill: '#17833F',
   negativeFill: '#D1302A',
+  neutralFill: '#5C697E',
   backdrop: '#00000099',
 };
 

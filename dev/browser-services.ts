@@ -11,8 +11,10 @@ import { FakeDateTimePicker } from './fakes/fake-date-time-picker';
 import { fakeDocumentRenderer } from './fakes/fake-document-renderer';
 import { fakeFilePicker } from './fakes/fake-file-picker';
 import { fakeFileStorage } from './fakes/fake-file-storage';
+import { FakeMapView } from './fakes/fake-map-view';
 import { fakeSecureStorage } from './fakes/fake-secure-storage';
 import { fakeSystemAppearance } from './fakes/fake-system-appearance';
+import { locationTracker } from './location-tracker';
 import { pushGateway } from './push-gateway';
 
 export const services: Services = {
@@ -22,6 +24,8 @@ export const services: Services = {
   documentRenderer: fakeDocumentRenderer,
   filePicker: fakeFilePicker,
   fileStorage: fakeFileStorage,
+  locationTracker,
+  MapView: FakeMapView,
   // In a browser, react-native-passkeys calls the WebAuthn API.
   passkeyPrompt: phonePasskeyPrompt,
   pushGateway,

@@ -1,4 +1,5 @@
 import { FakeDateTimePicker } from '@/dev/fakes/fake-date-time-picker';
+import { FakeLocationTracker } from '@/dev/fakes/fake-location-tracker';
 import { FakePushGateway } from '@/dev/fakes/fake-push-gateway';
 import { FakeSystemCallScreen } from '@/dev/fakes/fake-system-call-screen';
 import { FakeWebRtc } from '@/dev/fakes/fake-web-rtc';
@@ -26,6 +27,8 @@ export function createFakeServices(): Services {
       DocumentView: () => null,
       printToPdf: jest.fn(async () => 'file:///quote.pdf'),
     },
+    locationTracker: new FakeLocationTracker(),
+    MapView: () => null,
     passkeyPrompt: {
       isSupported: () => true,
       createCredential: async () => null,

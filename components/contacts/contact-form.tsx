@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CallButton } from '@/components/calls/call-button';
 import { PrivacySection } from '@/components/privacy/privacy-section';
+import { ContactPointCard } from '@/components/team-map/contact-point-card';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorBanner } from '@/components/ui/error-banner';
@@ -10,6 +11,7 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { ConversationResponse } from '@/lib/api/generated';
+import { useIsFeatureEnabled } from '@/lib/directory/directory-store';
 
 import { ContactLanguageField } from './contact-language-field';
 import { ContactSummary } from './contact-summary';
@@ -20,6 +22,7 @@ type ContactFormProps = { conversation: ConversationResponse };
 
 export function ContactForm({ conversation }: ContactFormProps) {
   const { t } = useTranslation();
+  const isTeamMapEnabled = useIsFeatureEnabled('teamMap');
   const { form, submitForm, isDirty, isSaving, saveError } = useContactForm(conversation.contact);
 
   return (
@@ -69,6 +72,7 @@ export function ContactForm({ conversation }: ContactFormProps) {
           )}
         />
       </Card>
+      {isTeamMapEnabled && <ContactPointCard conversation={conversation} />}
       <Card padding="none">
         <Controller
           control={form.control}

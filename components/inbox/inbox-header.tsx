@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SharingIndicator } from '@/components/location-sharing/sharing-indicator';
+import { TeamMapButton } from '@/components/team-map/team-map-button';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -27,14 +29,18 @@ export function InboxHeader({ filter }: InboxHeaderProps) {
         title={t('inbox.title')}
         accessory={<NumberFilter numberId={filter.numberId} />}
         actions={
-          <IconButton
-            icon="message-plus-outline"
-            color="accent"
-            accessibilityLabel={t('contacts.newConversation.title')}
-            onPress={() => navigation.navigate('NewConversation')}
-          />
+          <>
+            <TeamMapButton />
+            <IconButton
+              icon="message-plus-outline"
+              color="accent"
+              accessibilityLabel={t('contacts.newConversation.title')}
+              onPress={() => navigation.navigate('NewConversation')}
+            />
+          </>
         }
       />
+      <SharingIndicator />
       <View style={styles.searchRow}>
         <Touchable
           onPress={() => navigation.navigate('Search')}

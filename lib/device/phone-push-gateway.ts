@@ -7,14 +7,18 @@ import { getInterfaceLanguage, i18n } from '@/lib/i18n';
 import { isConversationOpen } from '@/lib/push/open-conversation';
 
 import { setPhoneCallPushHandler, subscribeToVoipToken } from './phone-call-pushes';
+import { isSharingReminder } from './phone-sharing-reminders';
 import type { PushGateway, PushPermission } from './push-gateway';
 
 /** The server names this channel in every Android notification. */
 const ANDROID_CHANNEL_ID = 'messages';
 
 Notifications.setNotificationHandler({
-  async handleNotification({ request: { content } }) {
-    const isShown = Boolean(content.title) && !isConversationOpen(content.data?.conversationId);
+  async handleNotification({ request: { content, identifier } }) {
+    const isShown =
+      Boolean(content.title) &&
+      !isSharingReminder(identifier) &&
+      !isConversationOpen(content.data?.conversationId);
     return {
       shouldShowBanner: isShown,
       shouldShowList: isShown,

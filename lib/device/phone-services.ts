@@ -3,6 +3,8 @@ import { PhoneDateTimePicker } from './phone-date-time-picker';
 import { phoneDocumentRenderer } from './phone-document-renderer';
 import { phoneFilePicker } from './phone-file-picker';
 import { phoneFileStorage } from './phone-file-storage';
+import { phoneLocationTracker } from './phone-location-tracker';
+import { PhoneMapView } from './phone-map-view';
 import { phonePasskeyPrompt } from './phone-passkey-prompt';
 import { phonePushGateway } from './phone-push-gateway';
 import { phoneSecureStorage } from './phone-secure-storage';
@@ -19,6 +21,8 @@ export function createPhoneServices(apiUrl: string): Services {
     documentRenderer: phoneDocumentRenderer,
     filePicker: phoneFilePicker,
     fileStorage: phoneFileStorage,
+    locationTracker: phoneLocationTracker,
+    MapView: PhoneMapView,
     passkeyPrompt: phonePasskeyPrompt,
     pushGateway: phonePushGateway,
     secureStorage: phoneSecureStorage,

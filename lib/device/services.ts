@@ -3,6 +3,8 @@ import type { DateTimePicker } from './date-time-picker';
 import type { DocumentRenderer } from './document-renderer';
 import type { FilePicker } from './file-picker';
 import type { FileStorage } from './file-storage';
+import type { LocationTracker } from './location-tracker';
+import type { MapView } from './map-view';
 import type { PasskeyPrompt } from './passkey-prompt';
 import type { PushGateway } from './push-gateway';
 import type { SecureStorage } from './secure-storage';
@@ -19,6 +21,9 @@ export type Services = {
   documentRenderer: DocumentRenderer;
   filePicker: FilePicker;
   fileStorage: FileStorage;
+  locationTracker: LocationTracker;
+  /** Undefined in a build without a Google Maps key. */
+  MapView: MapView | undefined;
   passkeyPrompt: PasskeyPrompt;
   pushGateway: PushGateway;
   secureStorage: SecureStorage;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { ContentTile } from '@/components/attachments/content-tile';
+import { FindNearestButton } from '@/components/team-map/find-nearest-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SettingsRow } from '@/components/ui/settings-row';
 import type { MessageResponse, SharedLocation } from '@/lib/api/generated';
@@ -39,6 +40,7 @@ export function LocationMessage({ message }: LocationMessageProps) {
             onPress={() => openLink(buildMapsAppUrl(location, title))}
           />
         </ContentTile>
+        <FindNearestButton conversationId={message.conversationId} location={location} />
       </BubbleInset>
       <BubbleFooter message={message} />
     </Bubble>

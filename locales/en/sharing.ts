@@ -1,0 +1,65 @@
+export const sharing = {
+  title: 'Location sharing',
+  loadFailed: 'Couldn’t load your sharing settings',
+  modeHeading: 'Share my location',
+  modes: {
+    off: 'Off',
+    openingHours: 'During opening hours',
+    onCall: 'During on-call duty',
+    always: 'Always while signed in',
+  },
+  hints: {
+    off: 'You don’t appear on the map',
+    always: 'Evenings and weekends too',
+    noHours: 'No opening hours are set, so nothing is shared',
+  },
+  window: {
+    active: 'Now, until {{time}}',
+    continuous: 'Day and night for the coming month',
+    none: 'Nothing planned for the coming month',
+  },
+  status: {
+    active: 'You are sharing your location',
+    paused: 'You aren’t sharing right now',
+    off: 'Your location isn’t shared',
+    blocked: 'Sharing needs your permission',
+  },
+  indicator: 'Sharing location',
+  activeTag: 'Sharing now',
+  until: 'Until {{time}}',
+  untilSignOut: 'Until you stop or sign out',
+  resumes: 'Next start: {{time}}',
+  offPending: 'Your last position is removed as soon as you’re online',
+  stop: 'Stop',
+  change: 'Change',
+  otherDevice: { title: 'Your position comes from another phone', action: 'Use this phone' },
+  positionError: {
+    title: 'This phone can’t find its position',
+    message: 'Check that location is switched on in your phone’s settings.',
+  },
+  permission: {
+    title: 'Location permission',
+    hint: 'Allow location in your phone’s settings',
+    granted: 'Allowed',
+    denied: 'Not allowed',
+    undetermined: 'Not asked',
+  },
+  visibility: {
+    title: 'What colleagues see',
+    latest: 'Your latest position and when it was updated. No history is kept.',
+    age: 'Your pin turns grey after 15 minutes without an update and disappears after 2 hours.',
+    window: 'Outside the times you choose, nobody sees your position, admins included.',
+  },
+  device: {
+    title: 'This phone',
+    lastUpload: 'Last update',
+    openMap: 'Open team map',
+    footnote:
+      'Sharing starts when Crewline is open and continues with the screen off. A notification reminds you when it’s time.',
+  },
+  serviceNotification: 'Colleagues can see you on the team map.',
+  reminder: {
+    title: 'Time to share your location',
+    body: 'Open Crewline to appear on the team map.',
+  },
+};
