@@ -16,6 +16,7 @@ export default defineConfig({
   projects: [{ name: 'sip', testMatch: '*.sip.ts' }],
   use: {
     ...baseConfig.use,
+    actionTimeout: 30_000,
     permissions: ['microphone'],
     launchOptions: {
       executablePath: findChromium(),

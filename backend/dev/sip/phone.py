@@ -60,7 +60,13 @@ async def start_sip_phone() -> AsyncIterator[SipPhone]:
         directory = Path(directory_name)
         _write_configuration(directory)
         process = await asyncio.create_subprocess_exec(
-            "baresip", "-4", "-f", directory, stdin=subprocess.DEVNULL, stdout=subprocess.DEVNULL
+            "baresip",
+            "-4",
+            "-f",
+            directory,
+            stdin=subprocess.DEVNULL,
+            stdout=subprocess.DEVNULL,
+            stderr=subprocess.DEVNULL,
         )
         try:
             await wait_until(lambda: is_port_open(PHONE_CONTROL_PORT))

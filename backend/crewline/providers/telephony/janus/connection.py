@@ -48,7 +48,7 @@ async def _follow_state_changes(
     saved_snapshot = None
     while await has_changed.wait():
         has_changed.clear()
-        await accounts.attach_spare_handles()
-        if (snapshot := state.model_dump_json()) != saved_snapshot:
+        while (snapshot := state.model_dump_json()) != saved_snapshot:
             await store.save_snapshot(snapshot)
             saved_snapshot = snapshot
+            await accounts.attach_spare_handles()
