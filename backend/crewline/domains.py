@@ -13,6 +13,9 @@ from crewline.core.models import Base
 from crewline.runtime import job_runner
 from crewline.runtime.task_router import TaskRouter
 
+# FastAPI tries routes in order, so the packages with the most frequent requests come first.
+FIRST_PACKAGES = ["webhooks", "messages", "conversations", "composer"]
+
 
 def load_api_routers() -> list[APIRouter]:
     """Return the `router` of every crewline/<domain>/router.py."""
@@ -35,5 +38,7 @@ def load_metadata() -> MetaData:
 
 def _import_domain_modules(module_name: str) -> list[ModuleType]:
     packages = [module.name for module in iter_modules(crewline.__path__) if module.ispkg]
-    names = [f"crewline.{package}.{module_name}" for package in packages]
+    names = [
+        f"crewline.{package}.{module_name}" for package in dict.fromkeys(FIRST_PACKAGES + packages)
+    ]
     return [import_module(name) for name in names if find_spec(name)]

@@ -5,17 +5,25 @@ from itertools import chain
 from typing import Any
 
 from pydantic import BaseModel
-from sqlalchemy import JSON, ColumnElement, Executable, func, literal_column
+from sqlalchemy import JSON, ColumnElement, Enum, Executable, func, literal_column, type_coerce
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.types import NullType
 
-from crewline.core.models import Base
+from crewline.core.models import Base, PydanticJson
 
 
 def get_response_columns(
     model: type[Base], response_type: type[BaseModel]
 ) -> list[ColumnElement[Any]]:
     """Return the columns of model that response_type has a field for."""
-    return [column for column in model.__table__.c if column.name in response_type.model_fields]
+    columns = [column for column in model.__table__.c if column.name in response_type.model_fields]
+    # response_type converts enums and JSON itself, so SQLAlchemy need not do it for each value.
+    return [
+        type_coerce(column, NullType).label(column.name)
+        if isinstance(column.type, Enum | PydanticJson)
+        else column
+        for column in columns
+    ]
 
 
 def build_json_object(model: type[Base], response_type: type[BaseModel]) -> ColumnElement[Any]:

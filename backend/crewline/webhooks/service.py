@@ -24,6 +24,7 @@ from crewline.runtime.context import ServerContext
 from crewline.templates.accounts import enqueue_template_syncs
 from crewline.webhooks.inbound import store_inbound_message
 from crewline.webhooks.opt_out import store_marketing_preference
+from crewline.webhooks.senders import lock_sender_conversation
 
 ItemWriter = Callable[[AsyncSession], Awaitable[None]]
 
@@ -77,9 +78,8 @@ def _create_item_writers(entry: Entry, change: Change) -> Iterator[ItemWriter]:
 async def _write_message(
     value: MessagesValue, inbound: InboundMessage, session: AsyncSession
 ) -> None:
-    if number := await find_number_by_provider_id(session, value.phone_number_id):
-        sender = inbound.find_sender(value.contacts)
-        await store_inbound_message(session, number=number, inbound=inbound, sender=sender)
+    if conversation := await lock_sender_conversation(session, value, inbound):
+        await store_inbound_message(session, conversation, inbound)
 
 
 async def _write_status(value: MessagesValue, update: StatusUpdate, session: AsyncSession) -> None:

@@ -20,12 +20,12 @@ async def test_list_takes_one_statement_after_authentication(
     assert len(sql_statements) == 2
 
 
-async def test_inbound_text_takes_8_statements(conversation_id, send_customer_text, sql_statements):
+async def test_inbound_text_takes_6_statements(conversation_id, send_customer_text, sql_statements):
     sql_statements.clear()
 
     await send_customer_text("Hello")
 
-    assert len(sql_statements) == 8
+    assert len(sql_statements) == 6
 
 
 async def test_reply_takes_7_statements(agent_client, conversation_id, sql_statements):
