@@ -16,14 +16,17 @@ import { renderWithProviders } from '@/test/render-with-providers';
 import { CallMessage } from './call-message';
 import { CallsScreen } from './history/calls-screen';
 
+// FlashList updates its state from timers, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 const RECORDING = { id: 'recording', filename: 'Voicemail.m4a', durationSeconds: 24 };
 
-function renderCalls(contact = buildContact()) {
+async function renderCalls(contact = buildContact()) {
   fakeServer.setResponse('GET /calls', {
     items: [buildCall({ ...MISSED_CALL_FIELDS, contact })],
     nextCursor: null,
   });
-  return renderWithProviders(<CallsScreen />);
+  await renderWithProviders(<CallsScreen />);
 }
 
 function renderVoicemail(cardFields, messageFields = { body: '' }) {

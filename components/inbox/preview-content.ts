@@ -2,7 +2,7 @@ import { ATTACHMENT_ICONS } from '@/components/attachments/attachment-icons';
 import type { IconName } from '@/constants/icons';
 import type { ColorToken } from '@/constants/theme';
 import type { MessagePreview, MessageResponse } from '@/lib/api/generated';
-import { getCallOutcome } from '@/lib/calls/call-labels';
+import { formatCallLength, getCallOutcome } from '@/lib/calls/call-labels';
 import { i18n } from '@/lib/i18n';
 
 type PreviewContent = { text: string; icon?: IconName; iconColor?: ColorToken };
@@ -11,7 +11,9 @@ type PreviewContent = { text: string; icon?: IconName; iconColor?: ColorToken };
 export function getPreviewContent(message: MessagePreview | MessageResponse): PreviewContent {
   if (message.kind === 'call' && message.call) {
     const { title, icon, tone } = getCallOutcome({ ...message.call, direction: message.direction });
-    return { text: title, icon, iconColor: tone === 'error' ? 'error' : undefined };
+    const { state, durationSec } = message.call;
+    const text = state === 'answered' ? `${title}, ${formatCallLength(durationSec)}` : title;
+    return { text, icon, iconColor: tone === 'error' ? 'error' : undefined };
   }
 
   const fileKind =

@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode } from '@/lib/api/api-error';
+import { ApiError, hasErrorCode, toApiError } from '@/lib/api/api-error';
 import { showErrorToast } from '@/lib/api/error-messages';
 import { answerCall, getCall } from '@/lib/api/generated';
 import { getServices } from '@/lib/device/services';
@@ -21,8 +21,25 @@ import {
 import { createAnswerSdp } from './negotiation';
 import { explainMissingPermission } from './permissions';
 
+const RETRY_DELAY_MS = 500;
+const MAX_RETRY_COUNT = 3;
+
+/** The first requests of a phone that has just woken up can fail while its network reconnects. */
+async function retryRequest<Result>(
+  sendRequest: () => Promise<Result>,
+  retryCount = 0,
+): Promise<Result> {
+  try {
+    return await sendRequest();
+  } catch (error) {
+    if (!toApiError(error).isTransient || retryCount === MAX_RETRY_COUNT) throw error;
+    await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+    return retryRequest(sendRequest, retryCount + 1);
+  }
+}
+
 async function fetchOfferSdp(callId: string): Promise<string> {
-  const { data } = await getCall({ path: { call_id: callId } });
+  const { data } = await retryRequest(() => getCall({ path: { call_id: callId } }));
   applyCallDetails(data);
   if (data.remoteSdp) return data.remoteSdp;
   const code = data.state === 'answered' ? 'call_already_answered' : 'call_ended';
@@ -36,7 +53,9 @@ async function sendAnswer(call: DeviceCall): Promise<void> {
   ]);
   const sdp = await createAnswerSdp(peerConnection, offerSdp);
   if (isCallFinished(call.id)) return;
-  const { data } = await answerCall({ path: { call_id: call.id }, body: { sdp } });
+  const { data } = await retryRequest(() =>
+    answerCall({ path: { call_id: call.id }, body: { sdp } }),
+  );
   if (isCallFinished(call.id)) return requestHangUp(call.id);
   markCallConnected(call.id, 'in');
   applyCallDetails(data);

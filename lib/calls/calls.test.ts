@@ -209,6 +209,15 @@ describe('ringing', () => {
     expect(fakeServer.getRequests(`POST /calls/${otherCall.id}/decline`)).toHaveLength(1);
   });
 
+  test('an answer is sent again after a transient failure', async () => {
+    fakeServer.failNextRequest('POST /calls/:id/answer', { status: 503 });
+
+    void answerIncomingCall(serverCall.details.id);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getActiveCall().phase).toBe('connected');
+  });
+
   test('a replayed event does not ring', async () => {
     useConnectionStore.setState({ status: 'connecting' });
 

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { listActiveCalls, type CallResponse } from '@/lib/api/generated';
 import {
   getCallCountsQueryKey,
@@ -11,7 +13,7 @@ import { invalidateOnEvents } from '@/lib/realtime/query-invalidation';
 import { requestHangUp } from './call-controls';
 import { applyCallDetails, isRingingUser, refreshCall } from './call-sync';
 import { findDeviceCall } from './device-calls';
-import { explainMissingPermission } from './permissions';
+import { requestCallPermission } from './permissions';
 import { ringForCall, ringForTest } from './ringing';
 
 /** Events before sync.ready are replayed, and can be days old. */
@@ -22,7 +24,7 @@ function isEventLive(): boolean {
 function handleRinging({ data: call }: { data: CallResponse }): void {
   if (!isEventLive()) return;
   ringForCall(call);
-  void explainMissingPermission();
+  if (AppState.currentState === 'active') void requestCallPermission();
 }
 
 function handleUpdate({ data: call }: { data: CallResponse }): void {

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DarkThemeScope } from '@/components/ui/dark-theme-scope';
 import { IconButton } from '@/components/ui/icon-button';
@@ -25,6 +26,7 @@ export function ActiveCallScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xxlarge;
   const call = useCallStore((state) => state.call);
   const number = useBusinessNumber(call?.details?.numberId);
   const [isKeypadVisible, setIsKeypadVisible] = useState(false);
@@ -60,16 +62,16 @@ export function ActiveCallScreen() {
               <CallControlGrid call={call} onShowKeypad={() => setIsKeypadVisible(true)} />
             </>
           )}
-          <View style={styles.footer}>
-            <RoundButton
-              icon="phone-hangup"
-              fill="negativeFill"
-              label={t('calls.active.hangUp')}
-              isDisabled={hasEnded}
-              onPress={() => endCall(call.id)}
-            />
-          </View>
         </ScrollContent>
+        <View style={[styles.footer, { paddingBottom }]}>
+          <RoundButton
+            icon="phone-hangup"
+            fill="negativeFill"
+            label={t('calls.active.hangUp')}
+            isDisabled={hasEnded}
+            onPress={() => endCall(call.id)}
+          />
+        </View>
       </ScreenContainer>
     </DarkThemeScope>
   );
@@ -88,6 +90,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginRight: sizes.touchTarget,
   },
-  content: { flexGrow: 1, paddingTop: 0 },
-  footer: { alignItems: 'center', paddingBottom: spacing.large },
+  content: { paddingBottom: spacing.large, paddingTop: 0 },
+  footer: { alignItems: 'center' },
 });

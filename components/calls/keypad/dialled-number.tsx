@@ -1,6 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { getStringAsync } from 'expo-clipboard';
-import { formatIncompletePhoneNumber, parseIncompletePhoneNumber } from 'libphonenumber-js/min';
+import {
+  formatIncompletePhoneNumber,
+  isSupportedCountry,
+  parseIncompletePhoneNumber,
+} from 'libphonenumber-js/min';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +15,11 @@ import { spacing } from '@/constants/theme';
 import { showErrorToast } from '@/lib/api/error-messages';
 import { searchContactsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { parsePhoneNumber } from '@/lib/format/phone-numbers';
+
+function formatDigits(digits: string, country: string): string {
+  if (/[*#]/.test(digits)) return digits;
+  return formatIncompletePhoneNumber(digits, isSupportedCountry(country) ? country : undefined);
+}
 
 type DialledNumberProps = { digits: string; country: string; onPaste: (digits: string) => void };
 
@@ -33,7 +42,7 @@ export function DialledNumber({ digits, country, onPaste }: DialledNumberProps) 
     <View style={styles.display}>
       {digits ? (
         <AppText variant="displaySmall" weight="semibold" isCentered aria-live="polite">
-          {/[*#]/.test(digits) ? digits : formatIncompletePhoneNumber(digits)}
+          {formatDigits(digits, country)}
         </AppText>
       ) : (
         <Button

@@ -111,7 +111,7 @@ export function KeypadScreen({ route }: KeypadScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingTop: spacing.xsmall },
+  content: { paddingTop: spacing.xsmall },
   actions: { flexDirection: 'row', justifyContent: 'center', paddingBottom: spacing.large },
   column: { alignItems: 'center', width: KEY_COLUMN_WIDTH },
 });

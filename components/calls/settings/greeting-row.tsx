@@ -34,10 +34,10 @@ export function GreetingRow({ numberId, greeting }: GreetingRowProps) {
       />
       <BottomSheet
         title={t('telephony.greeting.title')}
-        subtitle={t('telephony.greeting.hint')}
         isVisible={isSheetVisible}
         onDismiss={() => setIsSheetVisible(false)}
       >
+        <AppText color="onSurfaceVariant">{t('telephony.greeting.hint')}</AppText>
         {(status === 'unreadable' || status === 'too_long') && (
           <Banner
             tone="error"
