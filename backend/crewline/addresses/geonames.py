@@ -4,6 +4,7 @@ Its tab-separated columns are the country, the postal code, the place name, six 
 administrative areas, the latitude, the longitude and an optional accuracy. It has no header.
 """
 
+import csv
 from collections import defaultdict
 from collections.abc import Iterable
 from statistics import fmean
@@ -13,8 +14,10 @@ from pydantic import StringConstraints, TypeAdapter, ValidationError
 
 from crewline.addresses.words import build_postal_key
 from crewline.core.geography import Latitude, Longitude
+from crewline.core.text import remove_unstorable_characters
 
-COLUMN_COUNTS = (11, 12)
+REQUIRED_COLUMN_COUNT = 11
+COLUMN_COUNT = 12
 
 
 class GeoNamesFormatError(ValueError):
@@ -61,12 +64,22 @@ def _merge_places(rows: list[PostalCodeRow]) -> PostalCodeRow:
     )
 
 
-def _parse_line(line: str, line_number: int) -> PostalCodeRow | None:
-    columns = [column.strip() for column in line.split("\t")]
-    if len(columns) not in COLUMN_COUNTS:
+def _split_columns(line: str, line_number: int) -> list[str]:
+    try:
+        cells = next(csv.reader([remove_unstorable_characters(line)], csv.excel_tab))
+    except csv.Error as error:
+        raise GeoNamesFormatError(f"line {line_number}: {error}") from None
+    columns = [" ".join(cell.split()) for cell in cells]
+    if len(columns) < REQUIRED_COLUMN_COUNT or any(columns[COLUMN_COUNT:]):
         raise GeoNamesFormatError(
-            f"line {line_number}: expected 12 tab-separated columns, found {len(columns)}"
+            f"line {line_number}: expected {COLUMN_COUNT} tab-separated columns, "
+            f"found {len(columns)}"
         )
+    return columns
+
+
+def _parse_line(line: str, line_number: int) -> PostalCodeRow | None:
+    columns = _split_columns(line, line_number)
     country, code, place_name = columns[:3]
     lat, lng = columns[9:11]
     if not lat and not lng:

@@ -40,6 +40,22 @@ async def test_file_saved_on_windows_is_imported(import_lines):
     assert result.stdout == "Imported postal codes of NL: 1\n"
 
 
+@pytest.mark.parametrize(
+    "line",
+    [
+        build_geonames_line('"5911 AB"', '"Venlo"', '"NL"'),
+        build_geonames_line("5911\N{NO-BREAK SPACE}AB"),
+        build_geonames_line("5911 AB\0"),
+        build_geonames_line("5911 AB") + "\t",
+    ],
+    ids=["quotes", "no-break space", "NUL", "trailing tab"],
+)
+async def test_line_exported_by_another_program_is_imported(agent_client, import_lines, line):
+    await import_lines(line)
+
+    assert await list_address_labels(agent_client, "5911ab") == ["5911 AB Venlo, NL"]
+
+
 async def test_line_without_coordinates_is_reported(import_lines):
     result = await import_lines(
         build_geonames_line("5911"), build_geonames_line("5912", lat="", lng="")
