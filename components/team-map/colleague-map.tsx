@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { shadows, spacing } from '@/constants/theme';
 import { useActiveColorScheme } from '@/hooks/use-active-color-scheme';
 import type { GeoPoint } from '@/lib/api/generated';
-import type { MapMarker, MapRegion, MapView } from '@/lib/device/map-view';
+import type { MapMarker, MapView } from '@/lib/device/map-view';
 import { getEnclosingRegion } from '@/lib/location/geometry';
 import type { LocatedColleague } from '@/lib/location/positions';
 
@@ -31,14 +31,17 @@ export function ColleagueMap({ MapView, colleagues, fault, onPress }: ColleagueM
   if (fault) markers.push({ id: 'fault', point: fault.point, content: <FaultPin /> });
   const enclosingRegion = getEnclosingRegion(markers.map((marker) => marker.point));
 
-  // The first markers set the region. Later updates must not undo the user's panning.
-  const [region, setRegion] = useState<MapRegion>();
-  if (!region && markers.length > 0) setRegion(enclosingRegion);
+  const colleagueCount = colleagues.length;
+  const [viewport, setViewport] = useState({ region: enclosingRegion, colleagueCount });
+  const fitMarkers = () => setViewport({ region: enclosingRegion, colleagueCount });
+
+  // An additional colleague moves the map. A position update must not undo the user's panning.
+  if (colleagueCount > viewport.colleagueCount) fitMarkers();
 
   return (
     <View style={styles.container}>
       <MapView
-        region={region ?? enclosingRegion}
+        region={viewport.region}
         markers={markers}
         colorScheme={colorScheme}
         accessibilityLabel={t('teamMap.mapLabel')}
@@ -50,7 +53,7 @@ export function ColleagueMap({ MapView, colleagues, fault, onPress }: ColleagueM
           color="accent"
           fill="surface"
           accessibilityLabel={t('teamMap.showEveryone')}
-          onPress={() => setRegion(enclosingRegion)}
+          onPress={fitMarkers}
           style={styles.recenterButton}
         />
       )}

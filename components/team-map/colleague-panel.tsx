@@ -35,8 +35,8 @@ export function ColleaguePanel({ colleagues, conversation, ...headerProps }: Col
   return (
     <View
       style={[
-        isBelowMap ? styles.belowMap : styles.fullHeight,
-        { backgroundColor, borderColor, paddingBottom },
+        isBelowMap ? [styles.belowMap, { backgroundColor, borderColor }] : styles.fullHeight,
+        { paddingBottom },
       ]}
     >
       <PanelHeader {...headerProps} hasOwnPosition={ownPoint !== undefined} />

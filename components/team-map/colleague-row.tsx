@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ColleagueAvatar } from '@/components/team/colleague-avatar';
 import { AppText } from '@/components/ui/app-text';
 import { SettingsRow } from '@/components/ui/settings-row';
+import { spacing } from '@/constants/theme';
 import { useSessionUser } from '@/hooks/use-session-user';
 import type { ConversationResponse } from '@/lib/api/generated';
 import { formatDistance } from '@/lib/location/formatting';
@@ -32,7 +34,7 @@ export function ColleagueRow({ colleague, conversation, isNearest, isOrigin }: C
       title={isSessionUser ? t('common.you') : user.name}
       subtitle={ageMinutes === 0 ? t('teamMap.updatedNow') : age}
       trailing={
-        <>
+        <View style={styles.trailing}>
           {distanceMeters !== undefined && !isOrigin && (
             <AppText
               weight="semibold"
@@ -43,8 +45,19 @@ export function ColleagueRow({ colleague, conversation, isNearest, isOrigin }: C
             </AppText>
           )}
           {conversation && <AssignChip conversation={conversation} user={user} />}
-        </>
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: {
+    alignItems: 'center',
+    columnGap: spacing.regular,
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+});

@@ -7,6 +7,8 @@ import { useDirectoryStore } from '@/lib/directory/directory-store';
 import { listLocatedColleagues } from '@/lib/location/positions';
 
 const REFRESH_INTERVAL_MS = 10_000;
+// The list must work offline for as long as a position can be visible.
+const CACHE_LIFETIME_MS = 2 * 3_600_000;
 
 /** Poll the positions while the screen is focused. They are cached in memory only. */
 export function useLocatedColleagues() {
@@ -16,6 +18,7 @@ export function useLocatedColleagues() {
   const { data, error, isFetching, refetch } = useQuery({
     ...listPositionsOptions(),
     enabled: isFocused,
+    gcTime: CACHE_LIFETIME_MS,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 

@@ -19,6 +19,10 @@ export function invalidatePositions(): void {
   void queryClient.invalidateQueries({ queryKey: listPositionsQueryKey() });
 }
 
+export function removeCachedPositions(): void {
+  queryClient.removeQueries({ queryKey: listPositionsQueryKey() });
+}
+
 /** Join `positions` with `users`, without those that have expired since they were fetched. */
 export function listLocatedColleagues(
   positions: PositionResponse[],

@@ -8,7 +8,7 @@ import {
 import { createSerialQueue } from '@/lib/async/serial-queue';
 import { getServices } from '@/lib/device/services';
 
-import { invalidatePositions } from './positions';
+import { invalidatePositions, removeCachedPositions } from './positions';
 import { useSharingStore } from './sharing-store';
 
 // Requests run in order, so that a slow response cannot restore an earlier mode.
@@ -33,8 +33,9 @@ function sendSharingRequest(
   });
 }
 
-/** Discard the windows, as when the teamMap flag is off. The server keeps the user's mode. */
+/** Discard the windows and positions once the teamMap flag is off. The server keeps the mode. */
 export function suspendSharing(): void {
+  removeCachedPositions();
   useSharingStore.setState({ sharing: undefined, lastUploadTime: undefined });
 }
 

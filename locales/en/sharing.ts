@@ -22,7 +22,7 @@ export const sharing = {
     active: 'You are sharing your location',
     paused: 'You aren’t sharing right now',
     off: 'Your location isn’t shared',
-    blocked: 'Sharing needs your permission',
+    blocked: 'Permission needed',
   },
   indicator: 'Sharing location',
   activeTag: 'Sharing now',

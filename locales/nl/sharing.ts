@@ -24,7 +24,7 @@ export const sharing: typeof english = {
     active: 'Je deelt je locatie',
     paused: 'Je deelt op dit moment niet',
     off: 'Je locatie wordt niet gedeeld',
-    blocked: 'Voor delen is toestemming nodig',
+    blocked: 'Toestemming nodig',
   },
   indicator: 'Locatie gedeeld',
   activeTag: 'Actief',
