@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AudioPlayer } from '@/components/attachments/audio-player';
+import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
