@@ -1,4 +1,6 @@
-import { expect, getSipAccount, test } from './fixtures';
+import { createOrganisation } from '../support/organisation';
+import { createApiClient } from '../support/session';
+import { expect, expectTwoWayAudio, getSipAccount, signInWithRealWebRtc, test } from './fixtures';
 
 const CASES = [
   {
@@ -33,3 +35,29 @@ for (const { title, changes, expected } of CASES) {
       .toMatchObject(expected);
   });
 }
+
+test('a call continues while another firm changes its account', async ({
+  page,
+  phone,
+  organisation,
+}) => {
+  const { admin, numberId } = await createOrganisation();
+  const otherApi = await createApiClient(admin);
+  const account = await getSipAccount(otherApi, numberId);
+  await signInWithRealWebRtc(page, organisation.agent);
+  await phone.callBusiness();
+  await page.getByRole('button', { name: 'Answer', exact: true }).click();
+
+  for (const transport of ['tcp', 'udp', 'tcp', 'udp']) {
+    await otherApi.put(`/numbers/${numberId}/sip-account`, {
+      domain: account?.domain,
+      username: account?.username,
+      transport,
+    });
+    await expect
+      .poll(() => getSipAccount(otherApi, numberId))
+      .toMatchObject({ status: 'registered' });
+  }
+
+  await expectTwoWayAudio(page, phone);
+});

@@ -47,14 +47,17 @@ class JanusAccounts:
             raise
 
     async def remove_account(self, number_id: UUID) -> None:
-        """Detach the master handle, which unregisters it and detaches its helpers."""
+        """Detach the account's handles, which unregisters it."""
         async with self._lock:
             self.credentials_by_number_id.pop(number_id, None)
-            for handle in self._state.list_handles(number_id):
+            self._state.accounts.pop(number_id, None)
+            handles = self._state.list_handles(number_id)
+            for handle in handles:
                 del self._state.handles[handle.id]
-            if account := self._state.accounts.pop(number_id, None):
+            # The master handle goes last: Janus 1.1.2 crashes if it still has helpers.
+            for handle in reversed(handles):
                 with suppress(JanusError):
-                    await self._client.send_request("detach", handle_id=account.master_handle_id)
+                    await self._client.send_request("detach", handle_id=handle.id)
 
     async def attach_spare_handles(self) -> None:
         async with self._lock:

@@ -116,5 +116,10 @@ export function createCallsPanel() {
 }
 
 function renderOptions(select, options) {
-  renderIfChanged(select, options, () => options.map(([label, value]) => new Option(label, value)));
+  const selectedValue = select.selectedOptions[0]?.value;
+  renderIfChanged(select, options, () =>
+    options.map(([label, value]) =>
+      createElement('option', { value, selected: value === selectedValue }, label),
+    ),
+  );
 }
