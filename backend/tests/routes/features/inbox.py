@@ -67,7 +67,7 @@ async def get_message_id(tenant):
 
 
 async def create_label(tenant):
-    label = Label(org_id=tenant.admin.org_id, name="Urgent", colour="red")
+    label = Label(org_id=tenant.admin.org_id, name=tenant.admin.id.hex[:8], colour="red")
     return (await save_entity(tenant.context, label)).id
 
 
