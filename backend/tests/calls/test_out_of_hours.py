@@ -2,6 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from crewline.providers.telephony.pcm import decode_audio
+from dev.fakes.fake_transcriber import VOICEMAIL_DIRECTORY
 from tests.support.calls import fetch_call_card
 from tests.support.hours import build_shift
 
@@ -99,3 +101,15 @@ async def test_card_reports_a_failed_delivery(
     await run_jobs()
 
     assert await fetch_result(agent_client, call) == "not_delivered"
+
+
+async def test_voicemail_card_has_the_transcript_and_reports_the_template(
+    calls, closed_office, agent_client, run_jobs
+):
+    recording = decode_audio(VOICEMAIL_DIRECTORY / "en.m4a", "mp4")
+
+    call = await calls.end_call(await calls.start_inbound_call(), recording=recording)
+    await run_jobs()
+
+    card = await fetch_call_card(agent_client, call)
+    assert (card["transcriptStatus"], card["outOfHoursResult"]) == ("ready", "sent")

@@ -59,7 +59,7 @@ function createCallCard(call) {
 }
 
 export function createCallsPanel() {
-  const callerSelect = createElement('select', { ariaLabel: 'Caller' });
+  const callerSelect = createElement('select', { ariaLabel: 'Caller', style: 'width: 100%' });
   const numberSelect = createElement('select', { ariaLabel: 'Business number' });
   const startCall = () =>
     sendRequest('POST', '/calls', {
