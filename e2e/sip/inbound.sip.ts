@@ -46,11 +46,11 @@ test('one of two agents who answer at once gets the call', async ({
   const pages = [page, colleaguePage];
   await phone.callBusiness();
   const buttons = await Promise.all(pages.map((item) => getAnswerButton(item).elementHandle()));
-  // Neither request is sent until both agents have answered.
+  // Both requests wait for the later one, which goes first. The loser has then connected earlier.
   const heldRequests: (() => void)[] = [];
   for (const item of pages) {
     await item.route('**/calls/*/answer', (route) => {
-      heldRequests.push(() => void route.continue());
+      heldRequests.unshift(() => void route.continue());
       if (heldRequests.length === pages.length)
         heldRequests.forEach((sendRequest) => sendRequest());
     });

@@ -39,3 +39,12 @@ def _list_missing_rtpmaps(section: str) -> list[str]:
         for payload_type, codec in STATIC_CODECS_BY_PAYLOAD_TYPE.items()
         if payload_type in payload_types and f"a=rtpmap:{payload_type} " not in section
     ]
+
+
+def set_active_dtls_role(offer_sdp: str) -> str:
+    """Make the gateway start the DTLS handshake.
+
+    Every rung device gets the same offer. If the devices started the handshake, that of a
+    rejected answer could reach the gateway first and end the call.
+    """
+    return offer_sdp.replace("a=setup:actpass", "a=setup:active")

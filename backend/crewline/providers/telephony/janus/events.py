@@ -14,7 +14,7 @@ from crewline.providers.telephony.gateway import (
 )
 from crewline.providers.telephony.janus.client import JanusFrame
 from crewline.providers.telephony.janus.state import HandleCall, JanusState, SipHandle
-from crewline.providers.telephony.sdp import add_static_rtpmaps
+from crewline.providers.telephony.sdp import add_static_rtpmaps, set_active_dtls_role
 from crewline.providers.telephony.sip import get_caller_number, get_registration_error
 
 
@@ -56,7 +56,7 @@ class JanusEventReader:
                     id=uuid4(), sip_call_id=frame.plugin.call_id, is_offered=True
                 )
                 caller_number = get_caller_number(result.username, result.headers)
-                sdp = add_static_rtpmaps(frame.sdp) if frame.sdp else None
+                sdp = set_active_dtls_role(add_static_rtpmaps(frame.sdp)) if frame.sdp else None
                 return CallOffered(handle.call.id, handle.number_id, caller_number, sdp)
             case "missed_call":
                 return CallOffered(
