@@ -8,13 +8,16 @@ from sqlalchemy import (
     ColumnElement,
     Executable,
     TextClause,
+    Uuid,
     and_,
     any_,
     bindparam,
+    cast,
     func,
     literal_column,
     select,
 )
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.contacts.models import Contact
@@ -60,9 +63,6 @@ class InboxFilter:
     number_id: UUID | None
     label_id: UUID | None
 
-    def get_parameters(self) -> dict[str, object]:
-        return {**vars(self), "label_ids": [self.label_id]}
-
 
 async def list_conversations(
     session: AsyncSession, *, folder: InboxFolder, inbox_filter: InboxFilter, cursor: Cursor | None
@@ -72,7 +72,7 @@ async def list_conversations(
         has_number=inbox_filter.number_id is not None,
         has_label=inbox_filter.label_id is not None,
     )
-    parameters = inbox_filter.get_parameters() | get_cursor_parameters(cursor)
+    parameters = vars(inbox_filter) | get_cursor_parameters(cursor)
     rows, next_cursor = split_page(
         await fetch_rows(session, query, parameters),
         PAGE_SIZE,
@@ -87,7 +87,7 @@ async def count_conversations(
     query = _build_count_query(
         has_number=inbox_filter.number_id is not None, has_label=inbox_filter.label_id is not None
     )
-    [counts] = await fetch_rows(session, query, inbox_filter.get_parameters())
+    [counts] = await fetch_rows(session, query, vars(inbox_filter))
     return FolderCountsResponse.model_validate(counts)
 
 
@@ -96,7 +96,9 @@ def _build_conditions(folder: InboxFolder, *, has_number: bool, has_label: bool)
     if has_number:
         conditions.append(Conversation.number_id == bindparam("number_id"))
     if has_label:
-        conditions.append(Conversation.label_ids.contains(bindparam("label_ids")))
+        # A literal gives each label its own plan: a rare one uses its index, a common one must not.
+        label_id = cast(bindparam("label_id", type_=Uuid, literal_execute=True), Uuid)
+        conditions.append(Conversation.label_ids.contains(array([label_id])))
     return conditions
 
 
