@@ -21,3 +21,6 @@ KNOWLEDGE_DOCUMENT_POLICY = UploadPolicy(
     max_megabytes=25,
     content_types_by_extension={f".{item.name.lower()}": item.value for item in DocumentFormat},
 )
+
+# The text of one document or website, in characters.
+MAX_TEXT_LENGTH = 10_000_000

@@ -11,12 +11,12 @@ from sqlalchemy.dialects.postgresql import REGCONFIG
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.core.text import remove_unstorable_characters
+from crewline.knowledge.document_formats import MAX_TEXT_LENGTH
 from crewline.knowledge.extraction.errors import ExtractionError
 from crewline.knowledge.models import KnowledgeErrorCode, KnowledgeSource, Passage
 from crewline.knowledge.text_search import get_search_config, normalize_search_text
 
 MAX_PASSAGE_LENGTH = 1200
-MAX_TEXT_LENGTH = 10_000_000
 LANGUAGE_SAMPLE_LENGTH = 5000
 MIN_LANGUAGE_PROBABILITY = 0.6
 

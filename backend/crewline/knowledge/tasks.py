@@ -8,8 +8,8 @@ from crewline.core.clock import get_current_time
 from crewline.core.database import get_org_entity
 from crewline.knowledge.document_formats import DocumentFormat
 from crewline.knowledge.extraction.crawler import WebsiteCrawler
-from crewline.knowledge.extraction.documents import extract_document_text
 from crewline.knowledge.extraction.errors import ExtractionError
+from crewline.knowledge.extraction.isolation import extract_text_in_subprocess
 from crewline.knowledge.jobs import IndexSourceJob
 from crewline.knowledge.models import KnowledgeKind, KnowledgeSource, KnowledgeStatus
 from crewline.knowledge.passages import replace_passages, split_into_passages
@@ -75,5 +75,5 @@ async def _extract_texts(context: ServerContext, source: KnowledgeSource) -> lis
         async with context.begin_transaction() as session:
             document = await session.get_one(Attachment, source.attachment_id)
         path = get_file_path(context.settings, document.id)
-        return [extract_document_text(path, DocumentFormat(document.content_type))]
+        return [await extract_text_in_subprocess(path, DocumentFormat(document.content_type))]
     return [source.content or ""]

@@ -152,3 +152,23 @@ async def test_failed_refresh_keeps_the_passages(context, website, run_jobs, clo
     await run_jobs()
 
     assert await list_indexed_lines(context) == ["Old"]
+
+
+async def test_crawl_delay_beyond_the_timeout_keeps_the_start_page(
+    context, website, run_jobs, monkeypatch
+):
+    monkeypatch.setattr("crewline.knowledge.extraction.crawler.CRAWL_TIMEOUT_SECONDS", 0)
+    website.add_page("/robots.txt", "User-agent: *\nCrawl-delay: 86400")
+    website.add_page("/", '<a href="/rates">Home</a>')
+
+    await run_jobs()
+
+    assert await list_indexed_lines(context) == ["Home"]
+
+
+async def test_page_of_5_megabytes_is_indexed(context, website, run_jobs):
+    website.add_page("/", "<p>Home</p>".ljust(5 * 1024 * 1024))
+
+    await run_jobs()
+
+    assert await list_indexed_lines(context) == ["Home"]

@@ -33,6 +33,7 @@ class WebsiteCrawler:
         self._known_urls = {self._start_url}
         self._pending_urls = deque[httpx.URL]()
         self._robots_by_url: dict[httpx.URL, Protego] = {}
+        self._crawl_delay_seconds = 0.0
 
     async def read_page_texts(self) -> list[str]:
         """Return the distinct page texts. Only a failure of the start page raises an error."""
@@ -40,6 +41,7 @@ class WebsiteCrawler:
         with suppress(TimeoutError):
             async with asyncio.timeout(CRAWL_TIMEOUT_SECONDS):
                 while self._pending_urls:
+                    await asyncio.sleep(self._crawl_delay_seconds)
                     with suppress(ExtractionError):
                         texts.append(await self._read_page(self._pending_urls.popleft()))
         return list(dict.fromkeys(texts))
@@ -99,7 +101,7 @@ class WebsiteCrawler:
         rules = self._robots_by_url[robots_url]
         if not rules.can_fetch(str(url), USER_AGENT):
             raise ExtractionError(KnowledgeErrorCode.BLOCKED_BY_ROBOTS)
-        await asyncio.sleep(rules.crawl_delay(USER_AGENT) or 0)
+        self._crawl_delay_seconds = rules.crawl_delay(USER_AGENT) or 0
 
     async def _fetch_robots_rules(self, robots_url: httpx.URL) -> Protego:
         """As in RFC 9309, a missing file allows everything and a server error allows nothing."""

@@ -33,6 +33,8 @@ def extract_document_text(path: Path, document_format: DocumentFormat) -> str:
         return EXTRACTORS_BY_FORMAT[document_format](path)
     except ExtractionError:
         raise
+    except MemoryError as error:
+        raise ExtractionError(KnowledgeErrorCode.TOO_MUCH_CONTENT) from error
     except UnicodeDecodeError as error:
         raise ExtractionError(KnowledgeErrorCode.NOT_UTF8) from error
     except Exception as error:

@@ -1,7 +1,7 @@
 """Word and Excel documents."""
 
 from pathlib import Path
-from typing import Any, BinaryIO
+from typing import Any, BinaryIO, cast
 from zipfile import ZipFile
 
 import docx
@@ -38,6 +38,8 @@ def extract_xlsx_text(path: Path) -> str:
         # A hidden sheet can hold purchase prices that customers must not be told.
         for sheet in workbook.worksheets:
             if sheet.sheet_state == "visible":
+                # One formatted cell in a far corner would otherwise pad every row to 16,384 cells.
+                cast(Any, sheet).reset_dimensions()
                 rows = ([_get_cell_value(cell) for cell in row] for row in sheet.iter_rows())
                 tables.append(format_table(rows))
     return "\n\n".join(tables)

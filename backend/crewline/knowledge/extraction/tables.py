@@ -9,8 +9,8 @@ CSV_DELIMITERS = "\t;|,"
 
 
 def format_table(table: Iterable[Sequence[object]]) -> str:
-    rows = [[_format_cell(cell) for cell in row] for row in table]
-    rows = [row for row in rows if any(row)]
+    formatted_rows = ([_format_cell(cell) for cell in row] for row in table)
+    rows = [row for row in formatted_rows if any(row)]
     heading_index = _find_heading_index(rows)
     return "\n".join(
         _format_row(row, rows[heading_index] if index > heading_index else [])
