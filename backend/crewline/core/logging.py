@@ -1,5 +1,6 @@
 """One JSON object per log line. Never log a token, a message text or a phone number."""
 
+import json
 import logging
 import traceback
 
@@ -18,6 +19,18 @@ def configure_logging() -> None:
     )
     # httpx logs every URL at INFO, and media URLs contain credentials.
     logging.getLogger("httpx").setLevel(logging.WARNING)
+    # A request's URL can contain a search query or a link token.
+    logging.getLogger("uvicorn.access").disabled = True
+    for logger_name in ("uvicorn.error", "asyncio"):
+        logging.getLogger(logger_name).addFilter(remove_exception_message)
+
+
+def remove_exception_message(record: logging.LogRecord) -> bool:
+    """Replace the exception of a library's log record with the fields of describe_error."""
+    if record.exc_info and (error := record.exc_info[1]):
+        record.msg = json.dumps({"event": "unhandled_exception", **describe_error(error)})
+        record.args = record.exc_info = None
+    return True
 
 
 def describe_error(error: BaseException) -> dict[str, str]:
