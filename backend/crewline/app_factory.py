@@ -28,7 +28,7 @@ class CrewlineApi(FastAPI):
 
 
 @asynccontextmanager
-async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     hub_task = asyncio.create_task(app.state.event_hub.run_forever())
     yield
     hub_task.cancel()
@@ -41,7 +41,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app = CrewlineApi(
         title="Crewline",
         version=version("crewline"),
-        lifespan=lifespan,
+        lifespan=manage_lifespan,
         # The documentation pages load their scripts from a third-party host.
         docs_url=None,
         redoc_url=None,

@@ -20,7 +20,7 @@ from crewline.messages.models import Message
 from crewline.messages.notes import add_note
 from crewline.messages.replies import queue_outbound_message
 from crewline.messages.service import set_last_message
-from crewline.notifications.recipients import list_duty_user_ids
+from crewline.notifications.recipients import list_escalation_user_ids
 from crewline.notifications.service import notify_users
 from crewline.translation.jobs import TranslateMessageJob
 
@@ -37,10 +37,10 @@ async def apply_decision(
     if decision.reply:
         await _queue_reply(session, conversation, decision)
     if note := NOTES_BY_OUTCOME.get(decision.unsure_reason or decision.action):
-        body = note.nl if inquiry.firm.organisation.default_language == "nl" else note.en
+        body = note.nl if inquiry.profile.organisation.default_language == "nl" else note.en
         await add_note(session, conversation, body=body, author_type=AuthorType.AI)
         if decision.action in ESCALATING_ACTIONS:
-            user_ids = await list_duty_user_ids(session, conversation)
+            user_ids = await list_escalation_user_ids(session, conversation)
             notify_users(session, conversation, note, user_ids=user_ids)
 
 
@@ -64,7 +64,10 @@ async def _book_slot(
     """Book slot, or move the conversation's callback to it. Return False if it is taken."""
     await acquire_advisory_lock(session, f"callback-slots:{conversation.org_id}")
     if slot not in await list_free_slots(
-        session, inquiry.firm.schedule, org_id=conversation.org_id
+        session,
+        inquiry.profile.schedule,
+        org_id=conversation.org_id,
+        conversation_id=conversation.id,
     ):
         return False
     if callback := await callback_service.find_booked_callback(session, conversation):

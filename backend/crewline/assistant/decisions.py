@@ -3,7 +3,6 @@
 from crewline.assistant.amounts import extract_numbers
 from crewline.assistant.callback_times import find_slot, format_slots, select_offered_slots
 from crewline.assistant.customer_texts import SLOT_UNAVAILABLE, localize_text
-from crewline.assistant.emergencies import is_emergency
 from crewline.assistant.prompt_builder import Inquiry, Prompt, build_prompt, get_language_model
 from crewline.assistant.prompts import REPLY_INSTRUCTIONS, ReplyProposal
 from crewline.assistant.schemas import AssistantAction, AssistantDecision, UnsureReason
@@ -32,7 +31,7 @@ def build_failure_decision(error: LanguageModelError) -> AssistantDecision:
 async def decide_action(context: ServerContext, inquiry: Inquiry) -> AssistantDecision:
     """Return what the assistant should do, or raise LanguageModelError."""
     language_model = get_language_model(context)
-    if is_emergency(inquiry.messages[-1].text):
+    if inquiry.has_emergency_keyword:
         return AssistantDecision(action=AssistantAction.EMERGENCY)
     question = inquiry.join_customer_texts(QUESTION_TURN_COUNT)
     prompt = await build_prompt(context, inquiry, question=question)
@@ -75,7 +74,7 @@ async def _check_quote_request(
     context: ServerContext, inquiry: Inquiry, proposal: ReplyProposal
 ) -> AssistantDecision:
     async with context.begin_transaction() as session:
-        org_id = inquiry.firm.organisation.id
+        org_id = inquiry.profile.organisation.id
         if not await is_feature_enabled(session, FeatureKey.AI_QUOTES, org_id=org_id):
             return build_unsure_decision(UnsureReason.QUOTES_DISABLED)
     return _accept_if_supported(proposal, supporting_text="")
@@ -84,9 +83,14 @@ async def _check_quote_request(
 async def _check_callback(
     context: ServerContext, inquiry: Inquiry, proposal: ReplyProposal
 ) -> AssistantDecision:
-    schedule = inquiry.firm.schedule
+    schedule = inquiry.profile.schedule
     async with context.begin_transaction() as session:
-        free_slots = await list_free_slots(session, schedule, org_id=inquiry.firm.organisation.id)
+        free_slots = await list_free_slots(
+            session,
+            schedule,
+            org_id=inquiry.profile.organisation.id,
+            conversation_id=inquiry.conversation_id,
+        )
 
     chosen_slot = None
     if proposal.action == AssistantAction.BOOK_CALLBACK:

@@ -16,7 +16,7 @@ from crewline.hours.service import is_number_open
 from crewline.messages.models import Message
 from crewline.numbers.models import AiMode, BusinessNumber
 
-COLLEAGUE_QUIET_PERIOD = timedelta(minutes=30)
+USER_REPLY_COOLDOWN = timedelta(minutes=30)
 MAX_TURNS_PER_HOUR = 8
 
 
@@ -24,14 +24,14 @@ async def can_answer_message(
     session: AsyncSession, conversation: Conversation, message_id: UUID
 ) -> bool:
     """Checked before the model is asked, and again before its answer is used."""
-    quiet_since = get_current_time() - COLLEAGUE_QUIET_PERIOD
+    cooldown_start = get_current_time() - USER_REPLY_COOLDOWN
     return (
         is_service_window_open(conversation)
-        and await _is_allowed_by_ai_mode(session, conversation)
+        and await _is_enabled_on_number(session, conversation)
         and await _find_latest_question_id(session, conversation) == message_id
         and await session.get(AssistantTurn, message_id) is None
         and not await _has_chat_message(
-            session, conversation, AuthorType.USER, Message.created_at > quiet_since
+            session, conversation, AuthorType.USER, Message.created_at > cooldown_start
         )
     )
 
@@ -50,8 +50,10 @@ async def count_recent_turns(session: AsyncSession, conversation: Conversation) 
     return (await session.scalars(query)).one()
 
 
-async def _is_allowed_by_ai_mode(session: AsyncSession, conversation: Conversation) -> bool:
+async def _is_enabled_on_number(session: AsyncSession, conversation: Conversation) -> bool:
     number = await session.get_one(BusinessNumber, conversation.number_id)
+    if not number.is_connected:
+        return False
     if number.ai_mode == AiMode.OUTSIDE_HOURS:
         return not await is_number_open(session, number)
     return number.ai_mode == AiMode.ALWAYS

@@ -6,14 +6,15 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.assistant.decisions import build_failure_decision, decide_action
-from crewline.assistant.firm import load_firm_profile
 from crewline.assistant.history import MAX_TURN_LENGTH, build_prompt_messages, load_chat_messages
 from crewline.assistant.jobs import AnswerCustomerJob
+from crewline.assistant.organisation_profile import load_organisation_profile
 from crewline.assistant.prompt_builder import Inquiry
 from crewline.assistant.prompts import PromptMessage
 from crewline.assistant.quote_drafts import propose_quote
 from crewline.assistant.schemas import AssistantDecision
 from crewline.conversations.models import Conversation
+from crewline.conversations.opt_out import parse_opt_out_keyword
 from crewline.conversations.service import get_conversation, lock_conversation
 from crewline.core.clock import get_current_time
 from crewline.core.errors import ErrorCode, UnavailableError
@@ -36,7 +37,8 @@ async def schedule_answer(
     session: AsyncSession, conversation: Conversation, message: Message
 ) -> None:
     number = await session.get_one(BusinessNumber, conversation.number_id)
-    if number.ai_mode != AiMode.NEVER:
+    is_opt_out_keyword = parse_opt_out_keyword(message.body) is not None
+    if number.ai_mode != AiMode.NEVER and not is_opt_out_keyword:
         job = AnswerCustomerJob(
             org_id=message.org_id, conversation_id=conversation.id, message_id=message.id
         )
@@ -46,9 +48,10 @@ async def schedule_answer(
 async def load_inquiry(session: AsyncSession, conversation: Conversation) -> Inquiry:
     number = await session.get_one(BusinessNumber, conversation.number_id)
     return Inquiry(
-        firm=await load_firm_profile(session, org_id=conversation.org_id, number=number),
+        profile=await load_organisation_profile(session, org_id=conversation.org_id, number=number),
         customer_language=conversation.contact.language,
         messages=build_prompt_messages(await load_chat_messages(session, conversation)),
+        conversation_id=conversation.id,
     )
 
 
@@ -57,10 +60,10 @@ async def preview_decision(
 ) -> AssistantDecision:
     async with context.begin_transaction() as session:
         first_number = next(iter(await list_numbers(session, org_id=org_id)), None)
-        firm = await load_firm_profile(session, org_id=org_id, number=first_number)
+        profile = await load_organisation_profile(session, org_id=org_id, number=first_number)
     message = PromptMessage(author="customer", text=question[-MAX_TURN_LENGTH:])
     try:
-        return await decide_action(context, Inquiry(firm, language, [message]))
+        return await decide_action(context, Inquiry(profile, language, [message]))
     except LanguageModelError as error:
         return build_failure_decision(error)
 

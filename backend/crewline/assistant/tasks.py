@@ -6,7 +6,6 @@ from crewline.assistant.decisions import (
     build_unsure_decision,
     decide_action,
 )
-from crewline.assistant.emergencies import is_emergency
 from crewline.assistant.jobs import AnswerCustomerJob
 from crewline.assistant.models import AssistantTurn
 from crewline.assistant.prompt_builder import Inquiry
@@ -61,7 +60,7 @@ async def _decide_within_limit(
     context: ServerContext, inquiry: Inquiry, turn_count: int
 ) -> AssistantDecision:
     """The limit stops a loop with another bot. It leaves one note, and hides no emergency."""
-    if turn_count < eligibility.MAX_TURNS_PER_HOUR or is_emergency(inquiry.messages[-1].text):
+    if turn_count < eligibility.MAX_TURNS_PER_HOUR or inquiry.has_emergency_keyword:
         return await decide_action(context, inquiry)
     if turn_count == eligibility.MAX_TURNS_PER_HOUR:
         return build_unsure_decision(UnsureReason.REPLY_LIMIT_REACHED)

@@ -13,8 +13,7 @@ from crewline.conversations.models import Conversation
 from crewline.core.database import get_org_entity
 from crewline.core.errors import NotFoundError
 from crewline.labels.models import Label
-from crewline.numbers.models import BusinessNumber
-from crewline.templates.accounts import IS_ACTIVATED
+from crewline.numbers.models import IS_CONNECTED, BusinessNumber
 from crewline.templates.models import Template
 
 
@@ -72,7 +71,7 @@ def _select_audience(audience: AudienceRequest | Broadcast, template: Template) 
         (Contact.is_opted_out, SkipReason.OPTED_OUT.value),
         (has_no_address, SkipReason.NO_WHATSAPP_ADDRESS.value),
         (is_other_account, SkipReason.OTHER_ACCOUNT.value),
-        (~IS_ACTIVATED, SkipReason.NUMBER_UNAVAILABLE.value),
+        (~IS_CONNECTED, SkipReason.NUMBER_UNAVAILABLE.value),
     ).label("skip_reason")
     return (
         select(Conversation.id, Conversation.number_id, skip_reason)

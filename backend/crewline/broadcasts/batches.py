@@ -24,7 +24,7 @@ from crewline.delivery.claims import DeliveryClaim
 from crewline.delivery.sender import send_claimed_messages
 from crewline.messages.models import DeliveryErrorCode, Message
 from crewline.messages.service import insert_message
-from crewline.numbers.models import BusinessNumber, NumberStatus
+from crewline.numbers.models import BusinessNumber
 from crewline.runtime.context import ServerContext
 from crewline.templates.models import Template
 
@@ -55,7 +55,7 @@ async def plan_batch(session: AsyncSession, broadcast: Broadcast) -> Batch | Non
     if template is None:
         return None
     number = await session.get_one(BusinessNumber, number_ids[0])
-    if number.status == NumberStatus.UNLINKED:
+    if not number.is_connected:
         await stop_broadcast(session, broadcast, error_code=DeliveryErrorCode.NUMBER_UNAVAILABLE)
         return None
     send_times = await reserve_send_times(

@@ -34,6 +34,8 @@ async def upload_header_media(
     if broadcast.attachment is None:
         return media_ids
     for number in numbers:
+        if not number.is_connected:
+            return DeliveryErrorCode.NUMBER_UNAVAILABLE
         match await request_upload(context, number, broadcast.attachment):
             case str(media_id):
                 media_ids[number.id] = media_id

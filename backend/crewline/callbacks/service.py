@@ -9,10 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewline.callbacks.jobs import RemindOfCallbackJob
 from crewline.callbacks.models import IS_BOOKED, Callback, CallbackCreator, CallbackStatus
 from crewline.callbacks.schemas import CallbackChanges, CallbackRequest, CallbackUpdatedEvent
+from crewline.conversations.entities import lock_conversation_entity
 from crewline.conversations.models import Conversation
-from crewline.conversations.service import lock_conversation
 from crewline.core.clock import get_current_time
-from crewline.core.database import get_org_entity
 from crewline.core.errors import ConflictError, ErrorCode, InvalidInputError
 from crewline.core.events import record_event
 from crewline.core.jobs import enqueue_job
@@ -20,11 +19,9 @@ from crewline.users.service import get_active_user
 
 
 async def lock_callback(session: AsyncSession, *, org_id: UUID, callback_id: UUID) -> Callback:
-    callback = await get_org_entity(session, Callback, org_id=org_id, entity_id=callback_id)
-    conversation = await lock_conversation(
-        session, org_id=org_id, conversation_id=callback.conversation_id
+    conversation, callback = await lock_conversation_entity(
+        session, Callback, org_id=org_id, entity_id=callback_id
     )
-    await session.refresh(callback)
     callback.conversation = conversation
     return callback
 

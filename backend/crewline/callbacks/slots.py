@@ -31,12 +31,14 @@ def generate_free_slots(
 
 
 async def list_free_slots(
-    session: AsyncSession, schedule: Schedule, *, org_id: UUID
+    session: AsyncSession, schedule: Schedule, *, org_id: UUID, conversation_id: UUID | None
 ) -> list[datetime]:
+    """The callback of conversation_id occupies no slot, because a new booking replaces it."""
     now = get_current_time()
     booked_times = await session.scalars(
         select(Callback.due_at)
         .where(Callback.org_id == org_id, IS_BOOKED, Callback.due_at > now - SLOT_DURATION)
+        .where(Callback.conversation_id != conversation_id)
         .order_by(Callback.due_at)
     )
     open_intervals = list_open_intervals(schedule, now, now + BOOKING_HORIZON)

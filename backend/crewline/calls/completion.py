@@ -16,8 +16,8 @@ from crewline.core.events import record_event
 from crewline.messages.models import Message
 from crewline.messages.notification_texts import describe_message
 from crewline.messages.service import insert_message, set_last_message
-from crewline.notifications.recipients import list_duty_user_ids
-from crewline.notifications.service import get_subscriber_ids, notify_users
+from crewline.notifications.recipients import list_responsible_user_ids
+from crewline.notifications.service import notify_users
 
 
 async def end_call(
@@ -47,7 +47,7 @@ async def end_call(
 async def _report_missed_call(session: AsyncSession, call: Call, message: Message) -> None:
     conversation = call.conversation
     add_unread_activity(conversation)
-    user_ids = get_subscriber_ids(conversation) or await list_duty_user_ids(session, conversation)
+    user_ids = await list_responsible_user_ids(session, conversation)
     notify_users(session, conversation, describe_message(message), user_ids=user_ids)
     if call.is_out_of_hours:
         update_card(

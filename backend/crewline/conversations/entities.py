@@ -20,4 +20,7 @@ async def lock_conversation_entity(
     if conversation_id is None:
         raise NotFoundError(f"{model.__name__} id={entity_id} not found in org_id={org_id}")
     conversation = await lock_conversation(session, org_id=org_id, conversation_id=conversation_id)
-    return conversation, await get_org_entity(session, model, org_id=org_id, entity_id=entity_id)
+    entity = await get_org_entity(
+        session, model, org_id=org_id, entity_id=entity_id, for_update=True
+    )
+    return conversation, entity

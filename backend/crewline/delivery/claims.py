@@ -56,6 +56,8 @@ def _find_send_error(
 ) -> DeliveryErrorCode | None:
     if not number.is_connected:
         return DeliveryErrorCode.NUMBER_UNAVAILABLE
+    if conversation.contact.phone_e164 is None and conversation.contact.wa_user_id is None:
+        return DeliveryErrorCode.RECIPIENT_UNREACHABLE
     if message.template is not None:
         is_broadcast = message.broadcast_id is not None
         return find_template_error(

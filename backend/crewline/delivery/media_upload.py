@@ -6,14 +6,15 @@ from crewline.attachments.file_store import get_file_path
 from crewline.attachments.schemas import AttachmentResponse
 from crewline.conversations.message_types import MessageStatus
 from crewline.conversations.models import Conversation
-from crewline.delivery.refusals import TEMPORARY_ERRORS_BY_PROVIDER_CODE, apply_refusal
-from crewline.delivery.transitions import schedule_resend
+from crewline.delivery.refusals import (
+    resend_or_fail_message,
+)
 from crewline.messages.jobs import UploadMediaJob
-from crewline.messages.models import DeliveryErrorCode, Message
+from crewline.messages.models import Message
 from crewline.messages.service import enqueue_delivery, lock_message
 from crewline.numbers.models import BusinessNumber
 from crewline.numbers.service import decrypt_credentials
-from crewline.providers.whatsapp.errors import WhatsAppError, WhatsAppRefusalError
+from crewline.providers.whatsapp.errors import WhatsAppError
 from crewline.providers.whatsapp.media import upload_media
 from crewline.runtime.context import ServerContext
 
@@ -63,11 +64,5 @@ async def _store_outcome(
         message.provider_media_id = outcome
         message.backoff_until = None
         enqueue_delivery(session, conversation)
-    elif not isinstance(outcome, WhatsAppRefusalError):
-        error_code = DeliveryErrorCode.PROVIDER_UNAVAILABLE
-        await schedule_resend(session, conversation, message, error_code)
-    elif outcome.code in TEMPORARY_ERRORS_BY_PROVIDER_CODE:
-        error_code = TEMPORARY_ERRORS_BY_PROVIDER_CODE[outcome.code]
-        await schedule_resend(session, conversation, message, error_code)
     else:
-        await apply_refusal(session, conversation, message, outcome.code)
+        await resend_or_fail_message(session, conversation, message, outcome)

@@ -5,10 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewline.conversations.models import Conversation
 from crewline.conversations.opt_out import set_opt_out
 from crewline.delivery.template_checks import TEMPLATE_STATUSES_BY_PROVIDER_CODE, suspend_template
-from crewline.delivery.transitions import fail_message
+from crewline.delivery.transitions import fail_message, schedule_resend
 from crewline.messages.models import DeliveryErrorCode, Message
 from crewline.numbers.health import NUMBER_ERRORS_BY_PROVIDER_CODE, set_number_error
-from crewline.numbers.models import BusinessNumber
+from crewline.providers.whatsapp.errors import WhatsAppRefusalError
 
 TEMPORARY_ERRORS_BY_PROVIDER_CODE = {
     **dict.fromkeys([4, 80007, 130429, 131056], DeliveryErrorCode.RATE_LIMITED),
@@ -38,5 +38,20 @@ async def apply_refusal(
     if provider_code in TEMPLATE_STATUSES_BY_PROVIDER_CODE:
         await suspend_template(session, message, TEMPLATE_STATUSES_BY_PROVIDER_CODE[provider_code])
     if provider_code in NUMBER_ERRORS_BY_PROVIDER_CODE:
-        number = await session.get_one(BusinessNumber, conversation.number_id)
-        set_number_error(session, number, NUMBER_ERRORS_BY_PROVIDER_CODE[provider_code])
+        await set_number_error(
+            session, conversation.number_id, NUMBER_ERRORS_BY_PROVIDER_CODE[provider_code]
+        )
+
+
+async def resend_or_fail_message(
+    session: AsyncSession, conversation: Conversation, message: Message, error: Exception
+) -> None:
+    """Handle the error of a request that is safe to repeat."""
+    if not isinstance(error, WhatsAppRefusalError):
+        await schedule_resend(
+            session, conversation, message, DeliveryErrorCode.PROVIDER_UNAVAILABLE
+        )
+    elif error_code := TEMPORARY_ERRORS_BY_PROVIDER_CODE.get(error.code):
+        await schedule_resend(session, conversation, message, error_code)
+    else:
+        await apply_refusal(session, conversation, message, error.code)

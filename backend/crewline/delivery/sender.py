@@ -19,11 +19,13 @@ from crewline.conversations.service import lock_conversations
 from crewline.delivery.attempts import AttemptId, format_attempt_id
 from crewline.delivery.claims import DeliveryClaim
 from crewline.delivery.content import build_message_content
-from crewline.delivery.refusals import TEMPORARY_ERRORS_BY_PROVIDER_CODE, apply_refusal
-from crewline.delivery.transitions import advance_status, schedule_resend
-from crewline.messages.models import DeliveryErrorCode, Message
+from crewline.delivery.refusals import (
+    resend_or_fail_message,
+)
+from crewline.delivery.transitions import advance_status
+from crewline.messages.models import Message
 from crewline.numbers.health import clear_number_error
-from crewline.numbers.models import BusinessNumber, NumberStatus
+from crewline.numbers.models import NumberStatus
 from crewline.numbers.service import decrypt_credentials
 from crewline.providers.whatsapp.errors import (
     WhatsAppConnectionError,
@@ -87,14 +89,8 @@ async def _store_outcome(
 ) -> None:
     if isinstance(outcome, SendResult):
         await _store_acceptance(session, conversation, message, claim, outcome)
-    elif isinstance(outcome, WhatsAppConnectionError):
-        error_code = DeliveryErrorCode.PROVIDER_UNAVAILABLE
-        await schedule_resend(session, conversation, message, error_code)
-    elif outcome.code in TEMPORARY_ERRORS_BY_PROVIDER_CODE:
-        error_code = TEMPORARY_ERRORS_BY_PROVIDER_CODE[outcome.code]
-        await schedule_resend(session, conversation, message, error_code)
     else:
-        await apply_refusal(session, conversation, message, outcome.code)
+        await resend_or_fail_message(session, conversation, message, outcome)
 
 
 async def _store_acceptance(
@@ -107,7 +103,7 @@ async def _store_acceptance(
     message.provider_message_id = result.message_id
     await advance_status(session, conversation, message, MessageStatus.SENT)
     if claim.number.status == NumberStatus.ERROR and message.status != MessageStatus.FAILED:
-        clear_number_error(session, await session.get_one(BusinessNumber, conversation.number_id))
+        await clear_number_error(session, conversation.number_id)
     # The customer replies from wa_id, which can differ from the dialled number.
     reply_number = convert_wa_id_to_e164(result.wa_id)
     if reply_number is not None and reply_number != conversation.contact.phone_e164:

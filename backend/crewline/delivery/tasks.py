@@ -35,7 +35,7 @@ async def deliver_next_message(context: ServerContext, job: DeliverNextMessageJo
 @tasks.run_every(timedelta(seconds=5))
 async def fail_unconfirmed_messages(context: ServerContext) -> None:
     """Fail sends that have had neither a response nor a status within CONFIRMATION_TIMEOUT."""
-    is_overdue = (IS_QUEUED, Message.send_started_at < get_current_time() - CONFIRMATION_TIMEOUT)
+    is_overdue = (IS_QUEUED, Message.send_started_at <= get_current_time() - CONFIRMATION_TIMEOUT)
     async with context.begin_transaction() as session:
         rows = await session.execute(
             select(Message.org_id, Message.conversation_id).where(*is_overdue)

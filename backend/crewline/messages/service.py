@@ -5,10 +5,10 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewline.conversations.entities import lock_conversation_entity
 from crewline.conversations.message_types import AuthorType, MessagePreview, MessageStatus
 from crewline.conversations.models import Conversation
-from crewline.conversations.service import lock_conversation, record_conversation_update
-from crewline.core.database import get_org_entity
+from crewline.conversations.service import record_conversation_update
 from crewline.core.events import record_event
 from crewline.core.jobs import enqueue_job
 from crewline.messages.jobs import (
@@ -36,12 +36,7 @@ async def lock_message(
     session: AsyncSession, *, org_id: UUID, message_id: UUID
 ) -> tuple[Conversation, Message]:
     """Lock the message's conversation, and return both in their current state."""
-    message = await get_org_entity(session, Message, org_id=org_id, entity_id=message_id)
-    conversation = await lock_conversation(
-        session, org_id=org_id, conversation_id=message.conversation_id
-    )
-    await session.refresh(message)
-    return conversation, message
+    return await lock_conversation_entity(session, Message, org_id=org_id, entity_id=message_id)
 
 
 async def insert_message(

@@ -41,9 +41,11 @@ async def list_device_tokens(
 
 
 async def send_push_items(context: ServerContext, items: Sequence[PushItem]) -> None:
-    """Post items to the relay, if one is configured, and delete the tokens that it reports dead."""
+    """Post items to the relay, if one is configured, and delete the unregistered tokens."""
     if context.providers.push_relay is None:
         return
-    if dead_token_ids := await context.providers.push_relay.send_items(items):
+    if unregistered_token_ids := await context.providers.push_relay.send_items(items):
         async with context.begin_transaction() as session:
-            await session.execute(delete(DeviceToken).where(DeviceToken.id.in_(dead_token_ids)))
+            await session.execute(
+                delete(DeviceToken).where(DeviceToken.id.in_(unregistered_token_ids))
+            )

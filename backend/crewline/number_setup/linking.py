@@ -14,7 +14,7 @@ from crewline.number_setup.activation import activate_number
 from crewline.number_setup.schemas import NumberLinkRequest
 from crewline.number_setup.tokens import store_account_token
 from crewline.numbers.models import IS_LINKED, BusinessNumber, NumberStatus
-from crewline.numbers.service import record_number_update
+from crewline.numbers.service import lock_number, record_number_update
 from crewline.organisations.models import Organisation
 from crewline.providers.whatsapp.numbers import PhoneNumber
 from crewline.runtime.context import ServerContext
@@ -40,7 +40,7 @@ async def link_number(
     status, error_code = await activate_number(
         context, number, is_registered=phone_number.is_registered, pin=request.pin
     )
-    await session.refresh(number, with_for_update={"key_share": True})
+    number = await lock_number(session, number.id)
     # Another admin can unlink the number during the activation.
     if number.status != NumberStatus.UNLINKED:
         number.status, number.error_code = status, error_code

@@ -1,11 +1,8 @@
 from http import HTTPStatus
-from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
 from crewline.auth.dependencies import RequestAdmin
-from crewline.core.database import get_org_entity
 from crewline.core.errors import ErrorCode, InvalidInputError
 from crewline.core.schemas import Page
 from crewline.number_setup import accounts, linking
@@ -17,23 +14,12 @@ from crewline.number_setup.schemas import (
     WhatsAppAccountRequest,
 )
 from crewline.number_setup.settings import update_number_settings
-from crewline.numbers.models import BusinessNumber
+from crewline.numbers.dependencies import AdminNumber
 from crewline.numbers.schemas import NumberResponse
 from crewline.numbers.service import decrypt_credentials
 from crewline.runtime.dependencies import DatabaseSession, RequestContext
 
 router = APIRouter(prefix="/numbers", tags=["numbers"])
-
-
-async def lock_number(
-    number_id: UUID, session: DatabaseSession, admin: RequestAdmin
-) -> BusinessNumber:
-    return await get_org_entity(
-        session, BusinessNumber, org_id=admin.org_id, entity_id=number_id, for_update=True
-    )
-
-
-AdminNumber = Annotated[BusinessNumber, Depends(lock_number)]
 
 
 @router.post("/lookup")

@@ -43,7 +43,7 @@ async def check_number_token(context: ServerContext, job: CheckNumberTokenJob) -
         # An admin can replace the token during the request.
         query = query.filter_by(encrypted_access_token=number.encrypted_access_token)
         if unchanged_number := await session.scalar(query.with_for_update(key_share=True)):
-            set_number_error(session, unchanged_number, error_code)
+            await set_number_error(session, unchanged_number.id, error_code)
 
 
 async def _fetch_token_error(

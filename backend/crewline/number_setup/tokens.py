@@ -20,4 +20,4 @@ async def store_account_token(
     for account_number in account_numbers:
         account_number.encrypted_access_token = number.encrypted_access_token
         if account_number.error_code == NumberErrorCode.ACCESS_TOKEN_INVALID:
-            clear_number_error(session, account_number)
+            await clear_number_error(session, account_number.id)

@@ -1,9 +1,11 @@
 """Keeps a number's status in step with Meta's answers."""
 
+from uuid import UUID
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewline.numbers.models import BusinessNumber, NumberErrorCode, NumberStatus
-from crewline.numbers.service import record_number_update
+from crewline.numbers.models import NumberErrorCode, NumberStatus
+from crewline.numbers.service import lock_number, record_number_update
 
 # Meta's error codes that concern the whole number and not one message.
 NUMBER_ERRORS_BY_PROVIDER_CODE = {
@@ -15,16 +17,18 @@ NUMBER_ERRORS_BY_PROVIDER_CODE = {
 }
 
 
-def set_number_error(
-    session: AsyncSession, number: BusinessNumber, error_code: NumberErrorCode
+async def set_number_error(
+    session: AsyncSession, number_id: UUID, error_code: NumberErrorCode
 ) -> None:
+    number = await lock_number(session, number_id)
     if number.is_connected and number.error_code != error_code:
         number.status = NumberStatus.ERROR
         number.error_code = error_code
         record_number_update(session, number)
 
 
-def clear_number_error(session: AsyncSession, number: BusinessNumber) -> None:
+async def clear_number_error(session: AsyncSession, number_id: UUID) -> None:
+    number = await lock_number(session, number_id)
     if number.status == NumberStatus.ERROR:
         number.status = NumberStatus.ACTIVE
         number.error_code = None

@@ -22,6 +22,9 @@ class NumberStatus(StrEnum):
     UNLINKED = auto()
 
 
+CONNECTED_STATUSES = (NumberStatus.ACTIVE, NumberStatus.ERROR)
+
+
 class NumberErrorCode(StrEnum):
     ACCESS_TOKEN_INVALID = auto()
     PERMISSION_MISSING = auto()
@@ -62,4 +65,7 @@ class BusinessNumber(Base):
     @property
     def is_connected(self) -> bool:
         """Whether it sends and receives. One in error does, since a success clears the error."""
-        return self.status in (NumberStatus.ACTIVE, NumberStatus.ERROR)
+        return self.status in CONNECTED_STATUSES
+
+
+IS_CONNECTED = BusinessNumber.status.in_(CONNECTED_STATUSES)

@@ -25,6 +25,13 @@ async def list_numbers(session: AsyncSession, *, org_id: UUID) -> Sequence[Busin
     return (await session.scalars(query)).all()
 
 
+async def lock_number(session: AsyncSession, number_id: UUID) -> BusinessNumber:
+    """Lock and reload the number, which an admin can have unlinked during a request to Meta."""
+    return await session.get_one(
+        BusinessNumber, number_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
 async def find_number_by_provider_id(
     session: AsyncSession, wa_phone_number_id: str
 ) -> BusinessNumber | None:

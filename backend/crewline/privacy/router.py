@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter
 from fastapi.responses import StreamingResponse
 
+from crewline.address_book.service import lock_contact
 from crewline.auth.dependencies import RequestAdmin
 from crewline.contacts.models import Contact
 from crewline.core.database import get_org_entity
@@ -30,7 +31,5 @@ async def export_contact(
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)
 async def erase_contact(contact_id: UUID, session: DatabaseSession, admin: RequestAdmin) -> None:
-    contact = await get_org_entity(
-        session, Contact, org_id=admin.org_id, entity_id=contact_id, for_update=True
-    )
+    contact = await lock_contact(session, admin.org_id, contact_id)
     await erasure.erase_contact(session, contact)

@@ -6,6 +6,7 @@ import httpx
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
 from crewline.core.settings import Settings
+from crewline.providers.api_keys import build_api_key_headers
 
 ResultT = TypeVar("ResultT", bound=BaseModel)
 
@@ -45,8 +46,7 @@ class ChatCompletionsClient:
         self._http_client = http_client
         self._url = f"{settings.language_model_url}/chat/completions"
         self._model_name = settings.language_model_name
-        api_key = settings.language_model_api_key
-        self._headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
+        self._headers = build_api_key_headers(settings.language_model_api_key)
 
     async def generate_result(
         self, *, instructions: str, data: BaseModel, result_type: type[ResultT]

@@ -6,6 +6,7 @@ import httpx
 from pydantic import BaseModel, ValidationError
 
 from crewline.core.settings import Settings
+from crewline.providers.api_keys import build_api_key_headers
 
 TRANSCRIPTION_TIMEOUT = httpx.Timeout(300, connect=5)
 
@@ -29,8 +30,7 @@ class TranscriptionClient:
         self._http_client = http_client
         self._url = f"{settings.transcription_url}/audio/transcriptions"
         self._model_name = settings.transcription_model_name
-        api_key = settings.transcription_api_key
-        self._headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
+        self._headers = build_api_key_headers(settings.transcription_api_key)
 
     async def transcribe_audio(self, wav_content: bytes) -> str:
         try:

@@ -17,7 +17,7 @@ from crewline.core.errors import (
 )
 from crewline.core.jobs import enqueue_job
 from crewline.numbers.health import NUMBER_ERRORS_BY_PROVIDER_CODE, set_number_error
-from crewline.numbers.models import BusinessNumber, NumberStatus
+from crewline.numbers.models import IS_CONNECTED, BusinessNumber, NumberStatus
 from crewline.numbers.service import decrypt_credentials
 from crewline.providers.whatsapp.errors import WhatsAppError, WhatsAppRefusalError
 from crewline.providers.whatsapp.templates import AccountCredentials
@@ -28,15 +28,13 @@ INVALID_PARAMETER_CODE = 100
 # The name exists in that language, or was deleted less than 30 days ago.
 NAME_TAKEN_SUBCODES = {2388023, 2388024}
 
-IS_ACTIVATED = BusinessNumber.status.in_([NumberStatus.ACTIVE, NumberStatus.ERROR])
-
 
 async def list_accounts(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> list[tuple[UUID, str]]:
     """Return (org_id, account id) of the linked numbers that match conditions."""
     query = select(BusinessNumber.org_id, BusinessNumber.wa_business_account_id).distinct()
-    rows = await session.execute(query.where(IS_ACTIVATED, *conditions))
+    rows = await session.execute(query.where(IS_CONNECTED, *conditions))
     return [(org_id, account_id) for org_id, account_id in rows]
 
 
@@ -53,7 +51,7 @@ async def access_account(
     number = await session.scalar(
         select(BusinessNumber)
         .filter_by(org_id=org_id, wa_business_account_id=account_id)
-        .where(IS_ACTIVATED)
+        .where(IS_CONNECTED)
         .order_by(BusinessNumber.status != NumberStatus.ACTIVE, BusinessNumber.created_at.desc())
     )
     if number is None:
@@ -64,7 +62,7 @@ async def access_account(
         yield AccountCredentials(account_id, access_token)
     except WhatsAppRefusalError as refusal:
         if refusal.code in NUMBER_ERRORS_BY_PROVIDER_CODE:
-            set_number_error(session, number, NUMBER_ERRORS_BY_PROVIDER_CODE[refusal.code])
+            await set_number_error(session, number.id, NUMBER_ERRORS_BY_PROVIDER_CODE[refusal.code])
             await context.commit_transaction(session)
         raise _convert_refusal(refusal) from refusal
     except WhatsAppError as error:

@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.core.database import acquire_advisory_lock
 from crewline.core.events import record_event
 from crewline.numbers.models import BusinessNumber
-from crewline.numbers.service import record_number_update
+from crewline.numbers.service import replace_number_setting
 from crewline.providers.whatsapp.templates import ProviderTemplate
 from crewline.templates.definitions import parse_definition
 from crewline.templates.models import Template
@@ -65,13 +65,12 @@ def update_template(session: AsyncSession, template: Template, **values: object)
 
 
 async def delete_stored_template(session: AsyncSession, template: Template) -> None:
-    numbers = await session.scalars(
-        update(BusinessNumber)
-        .filter_by(org_id=template.org_id, out_of_hours_template_id=template.id)
-        .values(out_of_hours_template_id=None)
-        .returning(BusinessNumber)
+    await replace_number_setting(
+        session,
+        BusinessNumber.out_of_hours_template_id,
+        org_id=template.org_id,
+        old_value=template.id,
+        new_value=None,
     )
-    for number in numbers:
-        record_number_update(session, number)
     record_event(session, TemplateDeletedEvent(data=template), org_id=template.org_id)
     await session.delete(template)

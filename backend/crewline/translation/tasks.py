@@ -1,3 +1,4 @@
+from crewline.conversations.message_types import MessageDirection
 from crewline.conversations.service import record_contact_update
 from crewline.core.database import get_org_entity
 from crewline.messages.models import Message
@@ -33,7 +34,8 @@ async def translate_message(context: ServerContext, job: TranslateMessageJob) ->
         record_message_update(session, conversation, message)
         contact = conversation.contact
         if (
-            translation.is_source_language_reliable
+            message.direction == MessageDirection.IN
+            and translation.is_source_language_reliable
             and not contact.is_language_set_by_staff
             and contact.language != translation.source_language
         ):

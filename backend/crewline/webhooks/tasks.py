@@ -3,8 +3,8 @@ from crewline.core.jobs import enqueue_job
 from crewline.messages.jobs import DownloadMediaJob, ProcessInboundMessageJob
 from crewline.messages.notification_texts import describe_message
 from crewline.messages.service import lock_message
-from crewline.notifications.recipients import list_duty_user_ids
-from crewline.notifications.service import get_subscriber_ids, notify_users
+from crewline.notifications.recipients import list_responsible_user_ids
+from crewline.notifications.service import notify_users
 from crewline.runtime.context import ServerContext
 from crewline.runtime.task_router import TaskRouter
 from crewline.translation.jobs import TranslateMessageJob
@@ -23,9 +23,7 @@ async def process_inbound_message(context: ServerContext, job: ProcessInboundMes
             session, org_id=job.org_id, message_id=job.message_id
         )
         await apply_opt_out_keyword(session, conversation, message)
-        user_ids = get_subscriber_ids(conversation) or await list_duty_user_ids(
-            session, conversation
-        )
+        user_ids = await list_responsible_user_ids(session, conversation)
         notify_users(session, conversation, describe_message(message), user_ids=user_ids)
         if message.attachment is not None:
             enqueue_job(session, DownloadMediaJob(org_id=job.org_id, message_id=message.id))

@@ -1,6 +1,6 @@
 from crewline.assistant.customer_texts import AI_DISCLOSURE
 from crewline.messages.models import Message
-from tests.support.api import list_messages
+from tests.support.api import list_conversations, list_messages
 from tests.support.queries import count_rows
 
 
@@ -53,3 +53,13 @@ async def test_preview_stores_no_message(context, admin_client):
     await admin_client.post("/assistant/preview", json={"question": "Sunday call-out?"})
 
     assert await count_rows(context, Message) == 0
+
+
+async def test_reply_does_not_change_the_contact_language(
+    admin_client, model_server, ask_assistant
+):
+    model_server.reply |= {"language": "de", "reply": "Meine Heizung ist kaputt"}
+    await ask_assistant("Sunday?")
+
+    [conversation] = await list_conversations(admin_client)
+    assert conversation["contact"]["language"] == "en"

@@ -95,3 +95,12 @@ async def test_second_choice_moves_the_callback(admin_client, request_time):
     await request_time(build_local_time(3, 10))
 
     assert await list_ai_callback_times(admin_client) == [build_local_time(3, 10)]
+
+
+async def test_own_booked_time_is_confirmed_again(request_time):
+    slot = build_local_time(2, 14)
+    await request_time(slot)
+
+    [_, reply] = await request_time(slot)
+
+    assert reply.startswith("We will call you:")

@@ -4,7 +4,7 @@ import pytest
 
 from crewline.assistant.eligibility import MAX_TURNS_PER_HOUR
 from crewline.numbers.models import AiMode
-from tests.support.api import post_message
+from tests.support.api import list_messages, post_message
 from tests.support.closures import close_organisation
 from tests.support.factories import update_entity
 
@@ -29,7 +29,7 @@ async def test_ai_mode_decides_whether_to_reply(
 
 
 @pytest.mark.parametrize(("minute_count", "expected_request_count"), [(29, 0), (31, 1)])
-async def test_assistant_is_quiet_for_30_minutes_after_a_colleague_writes(
+async def test_assistant_is_paused_for_30_minutes_after_a_colleague_writes(
     model_server,
     agent_client,
     conversation_id,
@@ -73,3 +73,21 @@ async def test_replies_stop_at_the_hourly_limit(ask_assistant):
         replies = await ask_assistant()
 
     assert len(replies) == MAX_TURNS_PER_HOUR
+
+
+@pytest.mark.parametrize("keyword", ["STOP", "Start"])
+async def test_opt_out_keyword_is_not_sent_to_the_model(model_server, ask_assistant, keyword):
+    await ask_assistant(keyword)
+
+    assert model_server.requests == []
+
+
+async def test_number_unlinked_while_the_model_works_cancels_the_answer(
+    admin_client, model_server, business_number, conversation_id, ask_assistant
+):
+    model_server.before_response = lambda: admin_client.delete(f"/numbers/{business_number.id}")
+
+    await ask_assistant()
+
+    messages = await list_messages(admin_client, conversation_id)
+    assert {message["authorType"] for message in messages} == {"customer"}

@@ -1,8 +1,11 @@
 from datetime import timedelta
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
 
+from crewline.broadcasts.jobs import StartBroadcastJob, UploadBroadcastMediaJob
+from crewline.broadcasts.tasks import start_broadcast, upload_broadcast_media
 from crewline.conversations.models import ConversationStatus
 from crewline.core.clock import get_current_time
 from tests.support.api import get_conversation, get_error, list_items
@@ -131,3 +134,32 @@ async def test_empty_fallback_is_refused(post_broadcast):
     response = await post_broadcast(variables={"1": {"source": "contactName", "fallback": ""}})
 
     assert get_error(response) == (422, "template_values_invalid")
+
+
+@pytest.mark.parametrize(("id_count", "expected_status"), [(10_000, 200), (10_001, 422)])
+async def test_request_has_at_most_10000_conversation_ids(
+    post_broadcast, conversation_id, id_count, expected_status
+):
+    response = await post_broadcast(labelId=None, conversationIds=[conversation_id] * id_count)
+
+    assert response.status_code == expected_status
+
+
+async def test_header_file_is_not_uploaded_for_an_unlinked_number(
+    context, admin_client, business_number, add_template, add_recipient, post_broadcast, monkeypatch
+):
+    template = await add_template(DOCUMENT_HEADER, build_body("New rates"), name="rates")
+    await add_recipient()
+    attachment_id = await upload_pdf(admin_client)
+    response = await post_broadcast(
+        templateId=template["id"], variables={}, attachmentId=attachment_id
+    )
+    job_fields = {"org_id": business_number.org_id, "broadcast_id": response.json()["id"]}
+    await start_broadcast(context, StartBroadcastJob(**job_fields))
+    await admin_client.delete(f"/numbers/{business_number.id}")
+    request_upload = AsyncMock()
+    monkeypatch.setattr("crewline.broadcasts.media.request_upload", request_upload)
+
+    await upload_broadcast_media(context, UploadBroadcastMediaJob(**job_fields))
+
+    request_upload.assert_not_called()

@@ -1,7 +1,9 @@
 import asyncio
 from datetime import timedelta
 
-from tests.support.api import list_conversation_ids, post_message
+from tests.support.api import list_conversation_ids, list_messages, post_message
+from tests.support.factories import create_conversation
+from tests.support.templates import post_template
 
 
 async def test_reply_reaches_the_customer(simulator, customer, reply_id, run_jobs):
@@ -47,3 +49,15 @@ async def test_window_is_checked_again_at_send_time(get_reply_state, run_jobs, c
     await run_jobs()
 
     assert await get_reply_state() == ("failed", "service_window_closed")
+
+
+async def test_template_to_a_withheld_caller_fails_as_unreachable(
+    context, business_number, agent_client, template, run_jobs
+):
+    conversation = await create_conversation(context, business_number)
+    await post_template(agent_client, conversation.id, template, {"1": "Piotr"})
+
+    await run_jobs()
+
+    [message] = await list_messages(agent_client, conversation.id)
+    assert message["errorCode"] == "recipient_unreachable"

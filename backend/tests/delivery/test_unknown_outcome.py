@@ -7,15 +7,15 @@ from tests.support.api import post_message
 
 
 @pytest.fixture(autouse=True)
-async def lost_response(simulator, whatsapp_number, reply_id, run_jobs):
+async def lost_response(frozen_clock, simulator, whatsapp_number, reply_id, run_jobs):
     simulator.lose_next_response(whatsapp_number)
     await run_jobs()
 
 
 @pytest.fixture
-def advance_time(context, clock, run_jobs):
+def advance_time(context, frozen_clock, run_jobs):
     async def shift_clock_and_run_tasks(duration):
-        clock.shift(duration)
+        frozen_clock.shift(duration)
         await fail_unconfirmed_messages(context)
         await run_jobs()
 
@@ -29,7 +29,7 @@ async def test_reply_is_never_sent_again(simulator, customer, advance_time):
 
 
 async def test_reply_stays_queued_for_two_minutes(get_reply_state, advance_time):
-    await advance_time(timedelta(seconds=100))
+    await advance_time(timedelta(seconds=119))
 
     assert await get_reply_state() == ("queued", None)
 

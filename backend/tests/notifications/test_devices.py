@@ -76,7 +76,7 @@ async def test_long_message_fits_in_four_kilobytes(relay, agent_client, push_mes
     ("error", "expected_token_count"),
     [("Unregistered", 0), ("Requested entity was not found.", 0), ("BadDeviceToken", 1)],
 )
-async def test_only_a_dead_token_is_deleted(
+async def test_only_an_unregistered_token_is_deleted(
     context, relay, agent_client, push_message, error, expected_token_count
 ):
     await register_device(agent_client, "token")

@@ -82,3 +82,8 @@ async def test_sent_message_cannot_be_cancelled(agent_client, schedule_message, 
 
 async def test_past_time_is_refused(schedule_message):
     assert get_error(await schedule_message(-DELAY)) == (422, "invalid_schedule_time")
+
+
+@pytest.mark.parametrize(("day_count", "expected_status"), [(366, 200), (367, 422)])
+async def test_time_is_at_most_366_days_ahead(schedule_message, day_count, expected_status):
+    assert (await schedule_message(timedelta(days=day_count))).status_code == expected_status

@@ -1,5 +1,6 @@
 import pytest
 
+from crewline.providers.whatsapp.errors import WhatsAppRefusalError
 from tests.support.api import get_error, list_items
 from tests.support.queries import list_event_data
 from tests.support.templates import build_body
@@ -64,3 +65,18 @@ async def test_location_header_is_not_sendable(add_template):
 )
 async def test_contact_name_variable_is_recognised(add_template, body, expected):
     assert (await add_template(build_body(body)))["contactNameVariable"] == expected
+
+
+async def test_number_unlinked_during_a_refused_sync_stays_unlinked(
+    admin_client, business_number, monkeypatch
+):
+    async def unlink_and_refuse(*_):
+        await admin_client.delete(f"/numbers/{business_number.id}")
+        raise WhatsAppRefusalError(code=190, subcode=None, reason="Invalid token")
+
+    monkeypatch.setattr("crewline.templates.management.fetch_templates", unlink_and_refuse)
+
+    await admin_client.post("/templates/sync")
+
+    [number] = await list_items(admin_client, "/numbers")
+    assert number["status"] == "unlinked"

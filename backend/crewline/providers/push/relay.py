@@ -10,7 +10,7 @@ from crewline.providers.push.items import PushItem
 MAX_BATCH_SIZE = 100
 REQUEST_TIMEOUT = httpx.Timeout(10, connect=2)
 # BadDeviceToken is not listed, because a wrong APNs environment or topic causes it too.
-DEAD_TOKEN_ERRORS = ("Unregistered", "NotRegistered", "Requested entity was not found")
+UNREGISTERED_TOKEN_ERRORS = ("Unregistered", "NotRegistered", "Requested entity was not found")
 
 logger = structlog.get_logger()
 
@@ -39,7 +39,8 @@ class PushRelay:
         return [
             failure.notif_id
             for failure in failures
-            if failure.notif_id and any(error in failure.error for error in DEAD_TOKEN_ERRORS)
+            if failure.notif_id
+            and any(error in failure.error for error in UNREGISTERED_TOKEN_ERRORS)
         ]
 
     async def _post_batch(self, items: Sequence[PushItem]) -> list[PushFailure]:

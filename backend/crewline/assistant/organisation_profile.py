@@ -17,16 +17,16 @@ MAX_CLOSURE_COUNT = 5
 
 
 @dataclass(frozen=True)
-class FirmProfile:
+class OrganisationProfile:
     organisation: Organisation
     schedule: Schedule
     # The facts as text for the prompt.
     description: str
 
 
-async def load_firm_profile(
+async def load_organisation_profile(
     session: AsyncSession, *, org_id: UUID, number: BusinessNumber | None
-) -> FirmProfile:
+) -> OrganisationProfile:
     organisation = await session.get_one(Organisation, org_id)
     lines = []
     if number is None:
@@ -39,7 +39,9 @@ async def load_firm_profile(
             company = await session.get_one(CompanyDetails, number.company_details_id)
             lines.append(f"Address: {company.legal_name}, {' '.join(company.address.split())}")
             lines.append(f"VAT number: {company.vat_number or 'none'}")
-    return FirmProfile(organisation, schedule, "\n".join(lines + _describe_schedule(schedule)))
+    return OrganisationProfile(
+        organisation, schedule, "\n".join(lines + _describe_schedule(schedule))
+    )
 
 
 def _describe_schedule(schedule: Schedule) -> list[str]:
