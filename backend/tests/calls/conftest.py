@@ -1,13 +1,9 @@
-from datetime import timedelta
-
 import httpx
 import pytest
 
-from crewline.core.clock import get_current_time
-from crewline.hours.models import HolidayClosure
 from crewline.providers.push.relay import PushRelay
 from tests.support.calls import SIP_ACCOUNT, CallHarness
-from tests.support.factories import save_entity
+from tests.support.closures import close_organisation
 from tests.support.providers import replace_providers
 from tests.support.push import FakePushRelay
 
@@ -36,11 +32,7 @@ async def answered_call(calls, ringing_call, agent_client):
 
 @pytest.fixture
 async def closed_office(context, organisation):
-    today = get_current_time().date()
-    closure = HolidayClosure(
-        org_id=organisation.id, date=today - timedelta(days=1), last_date=today + timedelta(days=3)
-    )
-    await save_entity(context, closure)
+    await close_organisation(context, organisation)
 
 
 @pytest.fixture

@@ -125,3 +125,7 @@ async def test_unusable_upload_keeps_the_previous_greeting(
     previous = await upload_greeting(encode_wav(generate_tone(300, 1)))
 
     assert await upload_greeting(content) == previous | {"status": expected_status}
+
+
+async def test_greeting_of_one_minute_is_accepted(upload_greeting):
+    assert (await upload_greeting(encode_wav(generate_silence(60))))["status"] == "ready"

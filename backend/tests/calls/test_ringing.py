@@ -75,11 +75,11 @@ async def test_voicemail_answers_when_everyone_declined(
     assert ringing_call.state == "voicemail"
 
 
-@pytest.mark.parametrize(("seconds", "expected_state"), [(15, "ringing"), (25, "voicemail")])
+@pytest.mark.parametrize(("seconds", "expected_state"), [(24, "ringing"), (25, "voicemail")])
 async def test_voicemail_answers_after_25_seconds(
-    calls, ringing_call, clock, seconds, expected_state
+    frozen_clock, calls, ringing_call, seconds, expected_state
 ):
-    clock.shift(timedelta(seconds=seconds))
+    frozen_clock.shift(timedelta(seconds=seconds))
 
     await calls.run_controller()
 

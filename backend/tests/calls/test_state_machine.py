@@ -1,6 +1,7 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
+import pytest
 from hypothesis import given, strategies
 
 from crewline.calls.models import Call
@@ -54,3 +55,13 @@ def test_answer_whose_audio_never_connected_is_a_missed_call():
     set_ended(call, CallEndReason.CONNECTION_LOST, START + MEDIA_TIMEOUT)
 
     assert call.state == CallState.MISSED
+
+
+@pytest.mark.parametrize(
+    ("minute_count", "expected_reason"), [(239, None), (240, CallEndReason.COMPLETED)]
+)
+def test_answered_call_lasts_at_most_4_hours(minute_count, expected_reason):
+    call = Call(direction=MessageDirection.IN, started_at=START)
+    set_answered(call, START)
+
+    assert get_timeout_reason(call, START + timedelta(minutes=minute_count)) == expected_reason

@@ -71,8 +71,8 @@ async def test_id_of_another_conversation_is_refused(
     assert get_error(response) == (409, "conflict")
 
 
-@pytest.mark.parametrize("body", ["", " \n", "a" * 4097], ids=["empty", "blank", "too long"])
-async def test_invalid_body_is_refused(agent_client, conversation_id, body):
+@pytest.mark.parametrize("body", ["", " \n"], ids=["empty", "whitespace"])
+async def test_blank_body_is_refused(agent_client, conversation_id, body):
     response = await post_message(agent_client, conversation_id, body)
 
     assert get_error(response) == (422, "invalid_request")

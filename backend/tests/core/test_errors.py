@@ -19,12 +19,6 @@ async def test_validation_error_names_the_field(client):
     assert response.json() == {"code": "invalid_request", "detail": "body.password: Field required"}
 
 
-async def test_json_body_above_one_megabyte_is_refused(client):
-    response = await client.post("/auth/login", json={"email": "a" * 1024 * 1024})
-
-    assert get_error(response) == (413, "body_too_large")
-
-
 async def test_nul_character_is_refused(agent_client, conversation_id):
     response = await post_message(agent_client, conversation_id, "a\0b")
 

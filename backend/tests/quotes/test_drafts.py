@@ -32,6 +32,25 @@ async def test_quote_has_1_to_50_lines(post_quote, line_count, expected_status):
     assert (await post_quote(line_count)).status_code == expected_status
 
 
+@pytest.mark.parametrize(
+    ("field", "accepted_value", "refused_value"),
+    [
+        pytest.param("description", "a" * 500, "a" * 501, id="description"),
+        ("qty", "999999.999", "1000000"),
+        ("qty", "0.001", "0.0001"),
+        ("unitPrice", "9999999.9999", "10000000"),
+        ("unitPrice", "0.0001", "0.00001"),
+        ("vatPct", "100", "100.01"),
+    ],
+)
+async def test_line_field_is_refused_only_past_its_limit(
+    post_quote, field, accepted_value, refused_value
+):
+    responses = [await post_quote(**{field: value}) for value in (accepted_value, refused_value)]
+
+    assert [response.status_code for response in responses] == [200, 422]
+
+
 async def test_concurrent_drafts_get_consecutive_numbers(post_quote):
     responses = await asyncio.gather(*(post_quote() for _ in range(3)))
 

@@ -117,6 +117,17 @@ async def test_failed_job_runs_again_after_a_delay(context, worker, clock):
     assert worker.values == [7, 7]
 
 
+async def test_job_is_abandoned_after_30_attempts(context, worker, clock):
+    job_id = await create_job(context)
+    for _ in range(30):
+        await worker.fail_job(job_id, RuntimeError)
+        clock.shift(timedelta(hours=1))
+
+    await worker.run_job(job_id)
+
+    assert (len(worker.values), await count_rows(context, Job)) == (30, 0)
+
+
 async def test_leased_job_is_not_claimed_again(context, worker):
     job_id = await create_job(context)
     await worker.fail_job(job_id, WorkerKilled)
