@@ -5,29 +5,14 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints, computed_field, model_validator
 
-from crewline.attachments.schemas import AttachmentResponse
-from crewline.calls.models import GreetingStatus, RegistrationStatus
 from crewline.contacts.schemas import ContactResponse
 from crewline.conversations.call_types import CallEndReason, CallState
 from crewline.conversations.message_types import MessageDirection
 from crewline.core.events import Event
 from crewline.core.schemas import RequestModel, ResponseModel
 from crewline.messages.schemas import MessageResponse
-from crewline.providers.telephony.gateway import RegistrationErrorCode, SipTransport
 
 Sdp = Annotated[str, StringConstraints(pattern=r"^v=0", max_length=20_000)]
-SipHost = Annotated[
-    str,
-    StringConstraints(
-        strip_whitespace=True, pattern=r"^[A-Za-z0-9][A-Za-z0-9.-]*(:[0-9]{1,5})?$", max_length=255
-    ),
-]
-SipUsername = Annotated[
-    str, StringConstraints(strip_whitespace=True, pattern=r"^[A-Za-z0-9+_.*~-]+$", max_length=100)
-]
-SipAuthUsername = Annotated[
-    str, StringConstraints(strip_whitespace=True, pattern=r"^[A-Za-z0-9+_.*~@-]+$", max_length=100)
-]
 
 
 class CallFilter(StrEnum):
@@ -130,43 +115,8 @@ class RingTestResponse(ResponseModel):
     has_push: bool = Field(description="Whether a push can wake this device's closed app.")
 
 
-class SipAccountRequest(RequestModel):
-    domain: SipHost
-    username: SipUsername
-    auth_username: SipAuthUsername | None = None
-    password: str | None = Field(
-        None, pattern=r"^[ -~]{1,100}$", description="Omit it to keep the stored password."
-    )
-    proxy: SipHost | None = None
-    transport: SipTransport = SipTransport.UDP
-
-
-class SipAccountResponse(ResponseModel):
-    domain: str
-    username: str
-    auth_username: str | None
-    proxy: str | None
-    transport: SipTransport
-    status: RegistrationStatus
-    error_code: RegistrationErrorCode | None
-
-
-class GreetingResponse(ResponseModel):
-    attachment: AttachmentResponse | None = Field(description="Null for the built-in greeting.")
-    status: GreetingStatus = Field(description="Of the latest upload.")
-
-
-class TelephonyResponse(ResponseModel):
-    sip_account: SipAccountResponse | None
-    greeting: GreetingResponse | None
-
-
 class CallReference(ResponseModel):
     call_id: UUID
-
-
-class NumberReference(ResponseModel):
-    number_id: UUID
 
 
 class SeenCalls(ResponseModel):
@@ -196,8 +146,3 @@ class CallsSeenEvent(Event):
 class RingTestEvent(Event):
     type: Literal["call.test"] = "call.test"
     data: CallReference
-
-
-class TelephonyUpdatedEvent(Event):
-    type: Literal["telephony.updated"] = "telephony.updated"
-    data: NumberReference

@@ -5,7 +5,11 @@ from sqlalchemy import or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewline.calls.models import RegistrationStatus, SipAccount
-from crewline.calls.schemas import NumberReference, SipAccountRequest, TelephonyUpdatedEvent
+from crewline.calls.telephony_schemas import (
+    NumberReference,
+    SipAccountRequest,
+    TelephonyUpdatedEvent,
+)
 from crewline.core.errors import ErrorCode, InvalidInputError
 from crewline.core.events import record_event
 from crewline.core.secrets import encrypt_secret

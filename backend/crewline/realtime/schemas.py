@@ -13,8 +13,8 @@ from crewline.calls.schemas import (
     CallsSeenEvent,
     CallUpdatedEvent,
     RingTestEvent,
-    TelephonyUpdatedEvent,
 )
+from crewline.calls.telephony_schemas import TelephonyUpdatedEvent
 from crewline.conversations.schemas import ConversationUpdatedEvent
 from crewline.core.schemas import RequestModel, ResponseModel
 from crewline.features.schemas import FeatureUpdatedEvent

@@ -4,8 +4,8 @@ from sqlalchemy import delete
 from crewline.attachments.uploads import UPLOAD_OPENAPI, receive_upload
 from crewline.calls.greetings import GREETING_POLICY, queue_greeting_upload, remove_greeting
 from crewline.calls.models import SipAccount, VoicemailGreeting
-from crewline.calls.schemas import SipAccountRequest, TelephonyResponse
 from crewline.calls.sip_accounts import record_telephony_update, store_sip_account
+from crewline.calls.telephony_schemas import SipAccountRequest, TelephonyResponse
 from crewline.numbers.dependencies import AdminNumber
 from crewline.numbers.service import lock_number
 from crewline.runtime.dependencies import DatabaseSession, RequestContext
