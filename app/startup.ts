@@ -1,5 +1,6 @@
 import { configureApiClient } from '@/lib/api/client';
 import { startQueryRefetching } from '@/lib/api/query-client';
+import { combineStopFunctions } from '@/lib/async/stop-functions';
 import { restoreCaches, startCacheSaving } from '@/lib/cache/persistence';
 import { startCallEvents } from '@/lib/calls/server-events';
 import { registerServices, type Services } from '@/lib/device/services';
@@ -45,7 +46,7 @@ async function loadStoredState(services: Services): Promise<void> {
 
 /** Start the subscriptions that last as long as the app is mounted. Returns the stop function. */
 export function startSubscriptions(): () => void {
-  const stopFunctions = [
+  return combineStopFunctions([
     startAppearanceSync(),
     startProfileSync(),
     startQueryRefetching(),
@@ -60,6 +61,5 @@ export function startSubscriptions(): () => void {
       startPushRegistration,
       startConnection,
     ]),
-  ];
-  return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
+  ]);
 }

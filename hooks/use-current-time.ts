@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToForeground } from '@/lib/device/app-state';
 
 /** Return Date.now(), updated every `intervalMs` and on return to the foreground. */
 export function useCurrentTime(intervalMs = 30_000): number {
@@ -8,10 +9,10 @@ export function useCurrentTime(intervalMs = 30_000): number {
   useEffect(() => {
     const updateTime = () => setNow(Date.now());
     const timer = setInterval(updateTime, intervalMs);
-    const subscription = AppState.addEventListener('change', updateTime);
+    const unsubscribeFromForeground = subscribeToForeground(updateTime);
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      unsubscribeFromForeground();
     };
   }, [intervalMs]);
 

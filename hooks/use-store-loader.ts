@@ -24,10 +24,10 @@ export function useStoreLoader(
     enabled: !isManual,
   });
 
-  function reload() {
+  function reloadStore() {
     setIsReloading(true);
     void refetch({ cancelRefetch: false }).finally(() => setIsReloading(false));
   }
 
-  return { error, isReloading, reload };
+  return { error, isReloading, reload: reloadStore };
 }

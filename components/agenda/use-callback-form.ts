@@ -7,12 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useSessionUser } from '@/hooks/use-session-user';
 import { setCallbackStatus } from '@/lib/agenda/callback-actions';
-import { hasErrorCode } from '@/lib/api/api-error';
-import { getErrorMessage, showErrorToast } from '@/lib/api/error-messages';
 import { createCallback, updateCallback, type CallbackResponse } from '@/lib/api/generated';
 import { listCallbacksQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/lib/feedback/toasts';
 import { formatDateTime } from '@/lib/format/dates';
+import { createFieldErrorHandler } from '@/lib/validation/field-errors';
 
 /** An empty `assigneeId` leaves the callback to anyone. */
 type CallbackValues = { dueAt: Date; assigneeId: string; note: string };
@@ -44,10 +43,7 @@ export function useCallbackForm(conversationId: string, callback: CallbackRespon
       showToast(t('agenda.editor.saved', { time: formatDateTime(data.dueAt) }));
       leaveScreen();
     },
-    onError(error) {
-      if (!hasErrorCode(error, 'callback_in_past')) return showErrorToast(error);
-      form.setError('dueAt', { message: getErrorMessage(error) });
-    },
+    onError: createFieldErrorHandler(form.setError, { callback_in_past: 'dueAt' }),
   });
   const cancellation = useMutation({
     mutationFn: (callbackId: string) => setCallbackStatus(callbackId, 'cancelled'),

@@ -1,12 +1,12 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { spacing } from '@/constants/theme';
+import { useAudioPlayback } from '@/hooks/use-audio-playback';
 import type { AttachmentResponse } from '@/lib/api/generated';
-import { seekAudio, stopAudio, toggleAudio, usePlaybackStore } from '@/lib/files/playback';
+import { seekAudio, toggleAudio } from '@/lib/files/playback';
 import { formatDuration } from '@/lib/format/dates';
 
 import { AudioProgress } from './audio-progress';
@@ -19,13 +19,8 @@ type AudioPlayerProps = {
 export function AudioPlayer({ attachment }: AudioPlayerProps) {
   const { t } = useTranslation();
   const { id } = attachment;
-  const audio = usePlaybackStore((state) =>
-    state.audio?.attachmentId === id ? state.audio : undefined,
-  );
-  const isSuspended = usePlaybackStore((state) => state.isSuspended);
+  const { audio, isSuspended } = useAudioPlayback(id);
   const displayedSeconds = audio?.track ? audio.positionSeconds : attachment.durationSeconds;
-
-  useEffect(() => () => stopAudio(id), [id]);
 
   return (
     <View style={styles.player}>

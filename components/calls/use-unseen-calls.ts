@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useIsAppActive } from '@/hooks/use-is-app-active';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { markCallsSeen, type CallCountsResponse } from '@/lib/api/generated';
 import { getCallCountsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useDirectoryStore } from '@/lib/directory/directory-store';
@@ -16,8 +15,7 @@ export function useUnseenCallCounts(): CallCountsResponse {
 
 /** Mark the missed calls of `conversationId` as seen while its thread is on screen. */
 export function useMarkCallsSeen(conversationId: string): void {
-  const isFocused = useIsFocused();
-  const isVisible = useIsAppActive() && isFocused;
+  const isVisible = useIsScreenVisible();
   const missedCount = useUnseenCallCounts().missed;
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
+import { showErrorToast } from '@/lib/api/error-messages';
 import type { LocalFile } from '@/lib/device/file-storage';
 import { getServices } from '@/lib/device/services';
 import { showToast } from '@/lib/feedback/toasts';
@@ -30,7 +31,9 @@ export function AddSourceSheet({ onPickDocument, ...sheetProps }: AddSourceSheet
     ...KIND_STYLES[kind],
     title: t(`knowledge.kinds.${kind}`),
     onPress: () =>
-      kind === 'document' ? pickDocument() : navigation.navigate('KnowledgeEditor', { kind }),
+      kind === 'document'
+        ? pickDocument().catch(showErrorToast)
+        : navigation.navigate('KnowledgeEditor', { kind }),
   }));
 
   return <ActionSheet {...sheetProps} title={t('knowledge.add')} actions={actions} />;

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { useSessionUser } from '@/hooks/use-session-user';
+import { useIsAdmin } from '@/hooks/use-is-admin';
 
 import { ColourPicker } from './colour-picker';
 import { useLabelForm, type LabelEditorParams } from './use-label-form';
@@ -17,7 +17,7 @@ type LabelEditorScreenProps = StaticScreenProps<LabelEditorParams>;
 export function LabelEditorScreen({ route }: LabelEditorScreenProps) {
   const { label } = route.params;
   const { t } = useTranslation();
-  const isAdmin = useSessionUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const { form, submitForm, isSaving, saveError, confirmDeletion, isDeleting } = useLabelForm(
     route.params,
   );

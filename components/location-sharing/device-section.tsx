@@ -5,10 +5,9 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Tag } from '@/components/ui/tag';
+import { openSystemSettings } from '@/lib/feedback/system-settings';
 import { formatDateTime } from '@/lib/format/dates';
 import { useSharingStore } from '@/lib/location/sharing-store';
-
-import { openSystemSettings } from './sharing-banner';
 
 const PERMISSION_TONES = {
   granted: 'success',

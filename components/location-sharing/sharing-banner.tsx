@@ -1,10 +1,9 @@
-import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import type { ButtonProps } from '@/components/ui/button';
-import { showErrorToast } from '@/lib/api/error-messages';
+import { openSystemSettings } from '@/lib/feedback/system-settings';
 
 import { useSharingStatus } from './use-sharing-status';
 
@@ -14,10 +13,6 @@ const STATE_APPEARANCES = {
   off: { tone: 'neutral', icon: 'map-marker-off-outline' },
   blocked: { tone: 'warning', icon: 'map-marker-alert-outline' },
 } as const;
-
-export function openSystemSettings(): void {
-  openSettings().catch(showErrorToast);
-}
 
 type SharingBannerProps = { action?: ButtonProps; style?: StyleProp<ViewStyle> };
 

@@ -8,7 +8,7 @@ import { findActiveWindow, listUpcomingStartTimes } from '@/lib/location/windows
 
 const STATUS_INTERVAL_MS = 10_000;
 
-export type SharingStatus = {
+type SharingStatus = {
   /** 'paused': the mode has no active window. 'blocked': the permission is missing. */
   state: 'active' | 'paused' | 'off' | 'blocked';
   detail: string;

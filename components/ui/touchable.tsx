@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 
-export type TouchableProps = Omit<TouchableRippleProps, 'children' | 'ref'> & {
+type TouchableProps = Omit<TouchableRippleProps, 'children' | 'ref'> & {
   children: ReactNode;
 };
 

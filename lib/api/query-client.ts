@@ -6,8 +6,9 @@ import {
   QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 
+import { combineStopFunctions } from '@/lib/async/stop-functions';
+import { subscribeToAppState } from '@/lib/device/app-state';
 import { subscribeToSessionEnd } from '@/lib/session/session-store';
 
 import { toApiError } from './api-error';
@@ -52,14 +53,8 @@ subscribeToSessionEnd(() => queryClient.clear());
 
 /** Refetch queries on reconnect and on return to the foreground. Returns the stop function. */
 export function startQueryRefetching(): () => void {
-  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) =>
-    onlineManager.setOnline(isConnected !== false),
-  );
-  const appStateSubscription = AppState.addEventListener('change', (appState) =>
-    focusManager.setFocused(appState === 'active'),
-  );
-  return () => {
-    unsubscribeFromNetwork();
-    appStateSubscription.remove();
-  };
+  return combineStopFunctions([
+    NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false)),
+    subscribeToAppState((appState) => focusManager.setFocused(appState === 'active')),
+  ]);
 }

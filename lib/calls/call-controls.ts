@@ -1,5 +1,6 @@
 import { showErrorToast } from '@/lib/api/error-messages';
 import { declineCall, hangUpCall, sendCallTones } from '@/lib/api/generated';
+import { createSerialQueue } from '@/lib/async/serial-queue';
 import { getServices } from '@/lib/device/services';
 import type { SystemEndReason } from '@/lib/device/system-call-screen';
 import { setPlaybackSuspended } from '@/lib/files/playback';
@@ -7,7 +8,7 @@ import { setPlaybackSuspended } from '@/lib/files/playback';
 import { findActiveCall, updateActiveCall, useCallStore, type ActiveCall } from './call-store';
 import { findDeviceCall, finishCall, listDeviceCallIds, type DeviceCall } from './device-calls';
 
-let lastToneRequest: Promise<unknown> = Promise.resolve();
+const enqueueToneRequest = createSerialQueue();
 
 /** A failure is ignored: the server ends a call without audio, and a reconnect repeats the request. */
 export function requestHangUp(callId: string): void {
@@ -60,7 +61,7 @@ export function setSpeakerOn(callId: string, isSpeakerOn: boolean): void {
 
 /** Requests are sequential, so that tones arrive in the order in which they were pressed. */
 export function sendTones(callId: string, tones: string): void {
-  lastToneRequest = lastToneRequest
-    .then(() => sendCallTones({ path: { call_id: callId }, body: { tones } }))
-    .catch(showErrorToast);
+  enqueueToneRequest(async () => {
+    await sendCallTones({ path: { call_id: callId }, body: { tones } });
+  }).catch(showErrorToast);
 }

@@ -1,8 +1,6 @@
-import { openSettings } from 'expo-linking';
-
 import { queryClient } from '@/lib/api/query-client';
 import { getServices } from '@/lib/device/services';
-import { confirmAction } from '@/lib/feedback/dialogs';
+import { offerSystemSettings, openSystemSettings } from '@/lib/feedback/system-settings';
 import { i18n } from '@/lib/i18n';
 
 export const PERMISSION_ICONS = {
@@ -22,17 +20,16 @@ export async function explainMissingPermission(): Promise<boolean> {
   const permission = await systemCallScreen.getPermission();
   if (permission === 'granted') return false;
 
-  const shouldOpenSettings = await confirmAction({
+  const content = {
     icon: PERMISSION_ICONS[permission],
-    tone: 'warning',
     title: i18n.t(`calls.permission.${permission}.title`),
     message: i18n.t(`calls.permission.${permission}.message`),
-    confirmLabel: i18n.t('common.openSettings'),
-    cancelLabel: i18n.t('common.notNow'),
-  });
-  if (!shouldOpenSettings) return true;
-  if (permission === 'phoneAccountDisabled') systemCallScreen.openPhoneAccountSettings();
-  else await openSettings();
+  };
+  await offerSystemSettings(content, () =>
+    permission === 'phoneAccountDisabled'
+      ? systemCallScreen.openPhoneAccountSettings()
+      : openSystemSettings(),
+  );
   return true;
 }
 

@@ -6,6 +6,7 @@ import {
   getCallSettingsQueryKey,
   listCallsQueryKey,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { combineStopFunctions } from '@/lib/async/stop-functions';
 import { useConnectionStore } from '@/lib/realtime/connection-store';
 import { subscribeToEvent } from '@/lib/realtime/events';
 import { invalidateOnEvents } from '@/lib/realtime/query-invalidation';
@@ -43,7 +44,7 @@ async function reconcileLiveCalls(): Promise<void> {
 
 /** Apply the socket's call events for the signed-in member. Returns the stop function. */
 export function startCallEvents(): () => void {
-  const unsubscribeFunctions = [
+  return combineStopFunctions([
     subscribeToEvent('call.ringing', handleRinging),
     subscribeToEvent('call.test', ({ data }) => isEventLive() && ringForTest(data.callId)),
     subscribeToEvent('call.updated', handleUpdate),
@@ -52,6 +53,5 @@ export function startCallEvents(): () => void {
     invalidateOnEvents(['call.ended', 'call.updated', 'call.seen'], listCallsQueryKey()),
     invalidateOnEvents(['call.ended', 'call.seen'], getCallCountsQueryKey()),
     invalidateOnEvents(['telephony.updated'], getCallSettingsQueryKey()),
-  ];
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

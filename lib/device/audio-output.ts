@@ -1,4 +1,4 @@
-export type AudioListener = {
+type AudioListener = {
   onProgress: (positionSeconds: number, durationSeconds: number) => void;
   /** Also reports a pause by the system, as when the app enters the background. */
   onPlayingChange: (isPlaying: boolean) => void;

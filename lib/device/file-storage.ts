@@ -1,7 +1,7 @@
 export type LocalFile = { uri: string; name: string; contentType: string; byteCount: number };
 export type ExportableFile = Omit<LocalFile, 'byteCount'>;
 
-export type DownloadRequest = {
+type DownloadRequest = {
   cacheKey: string;
   name: string;
   url: string;

@@ -14,6 +14,7 @@ import {
   listUsersQueryKey,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/lib/api/query-client';
+import { combineStopFunctions } from '@/lib/async/stop-functions';
 import { invalidateOnEvents } from '@/lib/realtime/query-invalidation';
 
 import { useDirectoryStore } from './directory-store';
@@ -23,7 +24,7 @@ import { useDirectoryStore } from './directory-store';
  * keys updates every screen. Returns the stop function.
  */
 export function startDirectorySync(): () => void {
-  const stopFunctions = [
+  return combineStopFunctions([
     new QueryObserver(queryClient, getCapabilitiesOptions()).subscribe(({ data }) => {
       if (data) useDirectoryStore.setState({ capabilities: data });
     }),
@@ -47,6 +48,5 @@ export function startDirectorySync(): () => void {
     invalidateOnEvents(['label.updated', 'label.deleted'], listLabelsQueryKey()),
     invalidateOnEvents(['number.updated'], listNumbersQueryKey()),
     invalidateOnEvents(['user.updated'], listUsersQueryKey()),
-  ];
-  return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
+  ]);
 }

@@ -2,7 +2,7 @@ import type { UploadAttachmentData } from '@/lib/api/generated';
 import type { LocalFile } from '@/lib/device/file-storage';
 import { i18n } from '@/lib/i18n';
 
-export type UploadKind = UploadAttachmentData['query']['kind'];
+type UploadKind = UploadAttachmentData['query']['kind'];
 
 const MEGABYTE = 1024 * 1024;
 

@@ -1,9 +1,8 @@
-import { openSettings } from 'expo-linking';
-
 import type { AttachmentKind } from '@/lib/api/generated';
 import type { LocalFile } from '@/lib/device/file-storage';
 import { getServices } from '@/lib/device/services';
-import { confirmAction, requestChoice } from '@/lib/feedback/dialogs';
+import { requestChoice } from '@/lib/feedback/dialogs';
+import { offerSystemSettings } from '@/lib/feedback/system-settings';
 import { i18n } from '@/lib/i18n';
 
 import { findLimitViolation, getUploadKind } from './limits';
@@ -16,15 +15,11 @@ const MAX_LIBRARY_SELECTION_COUNT = 10;
 async function takePhoto(): Promise<LocalFile[]> {
   const { filePicker } = getServices();
   if (await filePicker.requestCameraPermission()) return filePicker.takePhoto();
-  const shouldOpenSettings = await confirmAction({
+  await offerSystemSettings({
     icon: 'camera-off-outline',
-    tone: 'warning',
     title: i18n.t('files.cameraDenied.title'),
     message: i18n.t('files.cameraDenied.message'),
-    confirmLabel: i18n.t('common.openSettings'),
-    cancelLabel: i18n.t('common.notNow'),
   });
-  if (shouldOpenSettings) await openSettings();
   return [];
 }
 

@@ -8,7 +8,7 @@ import { initReactI18next } from 'react-i18next';
 import * as english from '@/locales/en';
 import * as dutch from '@/locales/nl';
 
-export type InterfaceLanguage = 'en' | 'nl';
+type InterfaceLanguage = 'en' | 'nl';
 
 type Resources = { translation: typeof english };
 

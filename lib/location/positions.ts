@@ -1,6 +1,4 @@
 import type { GeoPoint, PositionResponse, UserResponse } from '@/lib/api/generated';
-import { listPositionsQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
-import { queryClient } from '@/lib/api/query-client';
 
 import { getDistanceMeters } from './geometry';
 
@@ -14,14 +12,6 @@ export type LocatedColleague = {
   isStale: boolean;
   distanceMeters?: number;
 };
-
-export function invalidatePositions(): void {
-  void queryClient.invalidateQueries({ queryKey: listPositionsQueryKey() });
-}
-
-export function removeCachedPositions(): void {
-  queryClient.removeQueries({ queryKey: listPositionsQueryKey() });
-}
 
 /** Join `positions` with `users`, without those that have expired since they were fetched. */
 export function listLocatedColleagues(

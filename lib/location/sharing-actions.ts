@@ -8,7 +8,7 @@ import {
 import { createSerialQueue } from '@/lib/async/serial-queue';
 import { getServices } from '@/lib/device/services';
 
-import { invalidatePositions, removeCachedPositions } from './positions';
+import { invalidatePositions, removeCachedPositions } from './position-cache';
 import { useSharingStore } from './sharing-store';
 
 // Requests run in order, so that a slow response cannot restore an earlier mode.

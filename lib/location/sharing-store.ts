@@ -27,14 +27,10 @@ export const useSharingStore = create<SharingState>()(
   }),
 );
 
-export function resetSharingStore(): void {
-  useSharingStore.setState({}, true);
-}
-
 /** Return the windows in which this phone may read its position. */
 export function getTrackingWindows(): SharingWindow[] {
   const { sharing } = useSharingStore.getState();
   return sharing?.isThisDevice ? sharing.windows : [];
 }
 
-subscribeToSessionEnd(resetSharingStore);
+subscribeToSessionEnd(() => useSharingStore.setState({}, true));

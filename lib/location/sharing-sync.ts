@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
-
+import { combineStopFunctions } from '@/lib/async/stop-functions';
+import { subscribeToForeground } from '@/lib/device/app-state';
 import { isFeatureEnabled, useDirectoryStore } from '@/lib/directory/directory-store';
 import { subscribeToEvent, type EventType } from '@/lib/realtime/events';
 import { subscribeToSessionEnd } from '@/lib/session/session-store';
@@ -37,10 +37,10 @@ export function startLocationSharing(): () => void {
     void updateTracker().then(uploadCurrentPosition);
   }
 
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') applyWindows();
-  });
-  const unsubscribeFunctions = [
+  loadSharingIfEnabled();
+  applyWindows();
+  return combineStopFunctions([
+    subscribeToForeground(applyWindows),
     ...RELOAD_EVENTS.map((type) => subscribeToEvent(type, loadSharingIfEnabled)),
     useDirectoryStore.subscribe((state, previousState) => {
       if (state.features !== previousState.features) loadSharingIfEnabled();
@@ -48,15 +48,8 @@ export function startLocationSharing(): () => void {
     useSharingStore.subscribe((state, previousState) => {
       if (state.sharing !== previousState.sharing) applyWindows();
     }),
-  ];
-  loadSharingIfEnabled();
-  applyWindows();
-
-  return () => {
-    clearTimeout(timer);
-    appStateSubscription.remove();
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-  };
+    () => clearTimeout(timer),
+  ]);
 }
 
 subscribeToSessionEnd(() => void updateTracker());

@@ -4,7 +4,7 @@ import { createSerialQueue } from '@/lib/async/serial-queue';
 import type { DevicePosition } from '@/lib/device/location-tracker';
 import { getServices } from '@/lib/device/services';
 
-import { invalidatePositions } from './positions';
+import { invalidatePositions } from './position-cache';
 import { tryReloadSharing, turnSharingOff } from './sharing-actions';
 import { getTrackingWindows, useSharingStore } from './sharing-store';
 import { findActiveWindow, listUpcomingStartTimes } from './windows';
@@ -42,7 +42,10 @@ export function updateTracker(): Promise<void> {
     if (isTrackingAllowed()) await locationTracker.startTracking().catch(reportPositionError);
     else await locationTracker.stopTracking();
     const startTimes = listUpcomingStartTimes(getTrackingWindows(), Date.now());
-    await locationTracker.scheduleReminders(startTimes.slice(0, MAX_REMINDER_COUNT));
+    // Scheduling can fail without the notification permission, which tracking does not need.
+    await locationTracker
+      .scheduleReminders(startTimes.slice(0, MAX_REMINDER_COUNT))
+      .catch(() => undefined);
   });
 }
 

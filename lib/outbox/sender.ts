@@ -1,6 +1,7 @@
 import { toApiError } from '@/lib/api/api-error';
 import { createMessage, type MessageResponse } from '@/lib/api/generated';
 import { getBackoffDelay } from '@/lib/async/backoff';
+import { combineStopFunctions } from '@/lib/async/stop-functions';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { subscribeToEvent } from '@/lib/realtime/events';
 import { getSessionUser, subscribeToSessionEnd } from '@/lib/session/session-store';
@@ -83,13 +84,12 @@ export async function flushOutbox(): Promise<void> {
 /** Send the stored items now and after every reconnect. Returns the stop function. */
 export function startOutboxSending(): () => void {
   void flushOutbox();
-  const stopFunctions = [
+  return combineStopFunctions([
     subscribeToEvent('sync.ready', () => void flushOutbox()),
     // The event confirms an item whose response was lost.
     subscribeToEvent('message.new', ({ data }) => confirmItem(data)),
     cancelRetry,
-  ];
-  return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
+  ]);
 }
 
 subscribeToSessionEnd(() => {

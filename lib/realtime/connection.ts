@@ -1,5 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+
+import { subscribeToForeground } from '@/lib/device/app-state';
 
 import { EventSocket } from './event-socket';
 
@@ -27,13 +28,11 @@ export function startConnection(): () => void {
   eventSocket.connect();
   const unsubscribeFromNetwork = subscribeToNetwork();
   // The socket of a suspended app can be dead without having emitted a close event.
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') reconnectSocket();
-  });
+  const unsubscribeFromForeground = subscribeToForeground(reconnectSocket);
 
   return () => {
     unsubscribeFromNetwork();
-    appStateSubscription.remove();
+    unsubscribeFromForeground();
     eventSocket?.stop();
     eventSocket = undefined;
   };

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { queryClient } from '@/lib/api/query-client';
 import { createCoalescedTask } from '@/lib/async/coalesced-task';
+import { combineStopFunctions } from '@/lib/async/stop-functions';
 
 import { subscribeToEvent, type EventType } from './events';
 
@@ -18,10 +19,7 @@ export async function invalidateQueries(filters?: QueryFilters): Promise<void> {
 export function invalidateOnEvents(eventTypes: EventType[], queryKey: QueryKey): () => void {
   const task = createCoalescedTask(() => invalidateQueries({ queryKey }), COALESCING_DELAY_MS);
   const unsubscribeFunctions = eventTypes.map((type) => subscribeToEvent(type, task.schedule));
-  return () => {
-    task.cancel();
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-  };
+  return combineStopFunctions([task.cancel, ...unsubscribeFunctions]);
 }
 
 /** Apply invalidateOnEvents while the component is mounted. Arguments are compared by value. */

@@ -1,5 +1,4 @@
-import { AppState } from 'react-native';
-
+import { subscribeToForeground } from '@/lib/device/app-state';
 import { subscribeToEvent } from '@/lib/realtime/events';
 
 import { reloadSessionUser } from './session-actions';
@@ -13,10 +12,7 @@ function syncProfile(): void {
 /** Reload the profile now and on each return to the foreground. Returns the stop function. */
 export function startProfileSync(): () => void {
   syncProfile();
-  const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') syncProfile();
-  });
-  return () => subscription.remove();
+  return subscribeToForeground(syncProfile);
 }
 
 subscribeToEvent('user.updated', ({ data }) => {

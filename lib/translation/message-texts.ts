@@ -1,7 +1,7 @@
 import type { MessagePreview, MessageResponse } from '@/lib/api/generated';
 
 /** The two versions of a translated message. */
-export type MessageTexts = { original: string; translation: string };
+type MessageTexts = { original: string; translation: string };
 
 export function getReaderText(
   { body, translations }: Pick<MessagePreview, 'body' | 'translations'>,

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '@/lib/async/serial-queue';
 import { requestChoice } from '@/lib/feedback/dialogs';
 import { formatLanguageName } from '@/lib/format/languages';
 import { i18n } from '@/lib/i18n';
@@ -45,11 +46,11 @@ async function askToSendUntranslated({ id, conversationId, targetLanguage = '' }
 
 /** Ask, one dialog at a time, whenever a translation fails. Returns the stop function. */
 export function startUntranslatedPrompt(): () => void {
-  let lastPrompt = Promise.resolve();
+  const enqueuePrompt = createSerialQueue();
   return useOutboxStore.subscribe((state, previousState) => {
     const changedItems = state.items.filter((item) => !previousState.items.includes(item));
     for (const item of changedItems.filter(hasFailedTranslation)) {
-      lastPrompt = lastPrompt.then(() => askToSendUntranslated(item));
+      void enqueuePrompt(() => askToSendUntranslated(item));
     }
   });
 }

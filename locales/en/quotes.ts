@@ -36,7 +36,6 @@ export const quotes = {
     save: 'Save draft',
     saved: 'Draft saved',
     preview: 'Preview PDF',
-    delete: 'Delete draft',
     deleteTitle: 'Delete this draft?',
   },
   rules: {

@@ -38,7 +38,6 @@ export const quotes: typeof english = {
     save: 'Opslaan',
     saved: 'Concept opgeslagen',
     preview: 'Pdf bekijken',
-    delete: 'Concept verwijderen',
     deleteTitle: 'Dit concept verwijderen?',
   },
   rules: {

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -6,9 +5,10 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
+import { useAudioPlayback } from '@/hooks/use-audio-playback';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import { markCallsSeen, type CallResponse } from '@/lib/api/generated';
-import { stopAudio, toggleAudio, usePlaybackStore } from '@/lib/files/playback';
+import { toggleAudio } from '@/lib/files/playback';
 import { formatDuration } from '@/lib/format/dates';
 
 import { useVoicemailText } from '../use-voicemail-text';
@@ -21,13 +21,7 @@ export function VoicemailPreview({ call, style }: VoicemailPreviewProps) {
   const { background: backgroundColor, outlineVariant: borderColor } = useColorTokens();
   const text = useVoicemailText(call.message);
   const recording = call.message?.attachment;
-  const recordingId = recording?.id;
-  const audio = usePlaybackStore((state) =>
-    state.audio?.attachmentId === recordingId ? state.audio : undefined,
-  );
-  const isSuspended = usePlaybackStore((state) => state.isSuspended);
-
-  useEffect(() => (recordingId ? () => stopAudio(recordingId) : undefined), [recordingId]);
+  const { audio, isSuspended } = useAudioPlayback(recording?.id);
 
   if (!recording) return null;
   return (

@@ -1,7 +1,7 @@
 import type { ColorToken } from '@/constants/theme';
 import type { MessageResponse } from '@/lib/api/generated';
 
-export type BubblePalette = Record<'fill' | 'border' | 'text' | 'subtleText' | 'link', ColorToken>;
+type BubblePalette = Record<'fill' | 'border' | 'text' | 'subtleText' | 'link', ColorToken>;
 
 const PALETTES = {
   incoming: {

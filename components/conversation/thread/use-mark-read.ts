@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useIsAppActive } from '@/hooks/use-is-app-active';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useSessionUser } from '@/hooks/use-session-user';
 import type { ConversationResponse } from '@/lib/api/generated';
 import { getServices } from '@/lib/device/services';
@@ -11,12 +10,10 @@ import { useConnectionStore } from '@/lib/realtime/connection-store';
 /** Mark `conversation` as read while its loaded thread is on screen. */
 export function useMarkRead(conversation: ConversationResponse, isThreadLoaded: boolean): void {
   const { id, unreadCount, unreadMentionUserIds, lastActivityAt } = conversation;
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
+  const isVisible = useIsScreenVisible();
   const connectionStatus = useConnectionStore((state) => state.status);
   const isMentioned = unreadMentionUserIds.includes(useSessionUser().id);
-  const shouldMarkRead =
-    isThreadLoaded && isFocused && isAppActive && (unreadCount > 0 || isMentioned);
+  const shouldMarkRead = isThreadLoaded && isVisible && (unreadCount > 0 || isMentioned);
 
   useEffect(() => {
     // After a failure the conversation stays unread until the next message or reconnect.
@@ -24,6 +21,6 @@ export function useMarkRead(conversation: ConversationResponse, isThreadLoaded: 
   }, [id, shouldMarkRead, lastActivityAt, connectionStatus]);
 
   useEffect(() => {
-    if (isFocused && isAppActive) void getServices().pushGateway.dismissNotifications(id);
-  }, [id, isFocused, isAppActive]);
+    if (isVisible) void getServices().pushGateway.dismissNotifications(id);
+  }, [id, isVisible]);
 }

@@ -1,0 +1,3 @@
+export function combineStopFunctions(stopFunctions: (() => void)[]): () => void {
+  return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
+}
