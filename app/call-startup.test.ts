@@ -38,7 +38,6 @@ jest.mock('react-native-webrtc', () => ({
     return Object.assign(new FakePeerConnection(), { addTrack: jest.fn() });
   }),
 }));
-jest.useFakeTimers();
 
 const { ANSWERED_ELSEWHERE } = CONSTANTS.END_CALL_REASONS;
 const microphoneTrack = { enabled: true };

@@ -1,4 +1,3 @@
-import { FakeDateTimePicker } from '@/dev/fakes/fake-date-time-picker';
 import { FakeLocationTracker } from '@/dev/fakes/fake-location-tracker';
 import { FakePushGateway } from '@/dev/fakes/fake-push-gateway';
 import { FakeSystemCallScreen } from '@/dev/fakes/fake-system-call-screen';
@@ -22,7 +21,7 @@ export function createFakeServices(): Services {
   return {
     apiUrl: 'http://api.test',
     ...createFakeFileServices(),
-    DateTimePicker: FakeDateTimePicker,
+    DateTimePicker: () => null,
     documentRenderer: {
       DocumentView: () => null,
       printToPdf: jest.fn(async () => 'file:///quote.pdf'),

@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { act, renderAsync } from '@testing-library/react-native';
 
 import { AppRoot } from '@/app/app-root';
@@ -14,5 +12,5 @@ const TAB_MOUNT_DELAY_MS = 50;
 export async function renderApp(options: RenderOptions = {}): Promise<void> {
   applyRenderOptions(options);
   await renderAsync(<AppRoot services={getServices()} />);
-  await act(() => setTimeout(TAB_MOUNT_DELAY_MS));
+  await act(() => jest.advanceTimersByTimeAsync(TAB_MOUNT_DELAY_MS));
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ConversationScreen } from '@/components/conversation/conversation-screen';
 import type { ConversationResponse, MessageResponse } from '@/lib/api/generated';
@@ -26,6 +26,7 @@ export async function renderConversation({
     <ConversationScreen route={{ params: { conversationId: CONVERSATION_ID } }} />,
     renderOptions,
   );
-  await screen.findByTestId('message-list');
+  // FlashList mounts its rows over several frames.
+  await waitFor(() => expect(screen.getAllByTestId('message-row')).toHaveLength(messages.length));
   return { inbox, onNavigate };
 }

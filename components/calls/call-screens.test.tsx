@@ -16,9 +16,6 @@ import { renderWithProviders } from '@/test/render-with-providers';
 import { CallMessage } from './call-message';
 import { CallsScreen } from './history/calls-screen';
 
-// FlashList updates its state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 const RECORDING = { id: 'recording', filename: 'Voicemail.m4a', durationSeconds: 24 };
 
 async function renderCalls(contact = buildContact()) {

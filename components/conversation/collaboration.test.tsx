@@ -81,13 +81,22 @@ test('the contact form sends only the changed fields', async () => {
   });
 });
 
-test('the label editor explains a duplicate name and keeps it', async () => {
-  fakeServer.setFailure('POST /labels', { status: 409, code: 'label_name_taken' });
-  await renderWithProviders(<LabelEditorScreen route={{ params: {} }} />);
-  await userEvent.paste(screen.getByLabelText('Name'), 'Urgent');
+describe('after a duplicate name, the label editor', () => {
+  beforeEach(async () => {
+    fakeServer.setFailure('POST /labels', { status: 409, code: 'label_name_taken' });
+    await renderWithProviders(<LabelEditorScreen route={{ params: {} }} />);
+    await userEvent.paste(screen.getByLabelText('Name'), 'Urgent');
 
-  await pressButton('Save');
+    await pressButton('Save');
+  });
 
-  expect(await screen.findByText('There is already a label with this name.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Urgent');
+  test('explains the refusal', async () => {
+    expect(await screen.findByText('There is already a label with this name.')).toBeOnTheScreen();
+  });
+
+  test('keeps the name', async () => {
+    await screen.findByText(/already a label/);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Urgent');
+  });
 });

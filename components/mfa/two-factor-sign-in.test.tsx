@@ -32,6 +32,14 @@ test('submits a pasted code without its space', async () => {
   await screen.findByText(/That code is wrong/);
   const [request] = fakeServer.getRequests('POST /auth/totp');
   expect(request?.body).toEqual({ mfaToken: 'token', code: '123456' });
+});
+
+test('starts no session with a wrong code', async () => {
+  fakeServer.setFailure('POST /auth/totp', { status: 401, code: 'invalid_code' });
+
+  await submitCode('123456');
+
+  await screen.findByText(/That code is wrong/);
   expect(getSessionUser()).toBeUndefined();
 });
 

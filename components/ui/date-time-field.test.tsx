@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { FakeDateTimePicker } from '@/dev/fakes/fake-date-time-picker';
 import { renderWithProviders } from '@/test/render-with-providers';
 
 import { DateTimeField } from './date-time-field';
@@ -17,6 +18,7 @@ test.each([
       value={new Date('2027-01-14T09:00')}
       onChange={onChange}
     />,
+    { services: { DateTimePicker: FakeDateTimePicker } },
   );
   await userEvent.press(screen.getByRole('button', { name: /Start/ }));
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import { endSession, setSessionUser, startSession } from '@/lib/session/session-store';
+import { flushPromises } from '@/test/flush-promises';
 import { buildSession, buildUser } from '@/test/session-factories';
 
 import { registerCache, restoreCaches, saveCaches } from './persistence';
@@ -65,7 +66,7 @@ test('discards lastEventId together with an unreadable cache', async () => {
 
 test('removes the stored caches on sign-out', async () => {
   endSession('signedOut');
-  await new Promise((resolve) => setImmediate(resolve));
+  await flushPromises();
 
   expect(await AsyncStorage.getItem('crewline.cache.example')).toBeNull();
 });

@@ -21,7 +21,6 @@ import { handleSystemCallEvent } from './system-events';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 jest.mock('@/lib/feedback/toasts');
-jest.useFakeTimers();
 
 let serverCall: FakeServerCall;
 let callScreen: FakeSystemCallScreen;

@@ -1,5 +1,6 @@
 import { getServices } from '@/lib/device/services';
 import { dismissDialog, useDialogStore } from '@/lib/feedback/dialogs';
+import { flushPromises } from '@/test/flush-promises';
 
 import { pickMessageFiles } from './picking';
 
@@ -8,7 +9,7 @@ const MEGABYTE = 1024 * 1024;
 /** Pick from `source`, dismiss any dialog, and return its message with the accepted files. */
 async function pickFiles(source) {
   const pendingFiles = pickMessageFiles(source);
-  await new Promise((resolve) => setImmediate(resolve));
+  await flushPromises();
   const message = useDialogStore.getState().request?.message;
   dismissDialog();
   return { message, files: await pendingFiles };

@@ -4,6 +4,7 @@ import { publishEvent } from '@/lib/realtime/events';
 import { startSession } from '@/lib/session/session-store';
 import { FakeInbox } from '@/test/fake-inbox';
 import { fakeServer } from '@/test/fake-server';
+import { flushPromises } from '@/test/flush-promises';
 import { buildConversation, buildTimestamp } from '@/test/inbox-factories';
 import { buildSession } from '@/test/session-factories';
 
@@ -44,7 +45,6 @@ const scenarioArbitrary = fc.record({
   steps: fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
 });
 
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 const getList = (query) => findList(useInboxStore.getState(), query);
 
 /** Run `steps` with events that arrive late but in order, and responses that arrive in any order. */

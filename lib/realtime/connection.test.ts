@@ -32,7 +32,6 @@ async function observeQuery() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   startSession(buildSession());
   startSyncGeneration();
   stopSubscriptions = startMemberSubscriptions([startConnection]);
@@ -40,7 +39,6 @@ beforeEach(() => {
 
 afterEach(() => {
   stopSubscriptions();
-  jest.useRealTimers();
 });
 
 test('resumes from the last event after a disconnect', async () => {
