@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { AppState } from 'react-native';
 import type { StoreApi } from 'zustand';
 
 import { createCoalescedTask } from '@/lib/async/coalesced-task';
+import { createSerialQueue } from '@/lib/async/serial-queue';
+import { subscribeToAppState } from '@/lib/device/app-state';
 import { getMemberKey } from '@/lib/session/member-scope';
-import { subscribeToSessionEnd, useSessionStore } from '@/lib/session/session-store';
+import { subscribeToSessionEnd } from '@/lib/session/session-store';
 
 import { startSyncGeneration, useSyncStore } from './sync-store';
 
@@ -17,7 +18,7 @@ type Checkpoint = { scope?: string; lastEventId?: number; syncedAt?: number };
 
 const caches: Cache[] = [];
 const modifiedCaches = new Set<Cache>();
-let lastWrite = Promise.resolve();
+const enqueueTask = createSerialQueue();
 let saveTask: ReturnType<typeof createCoalescedTask> | undefined;
 
 /**
@@ -46,12 +47,11 @@ function getCacheScope(): string {
   return `${getMemberKey()}/${Constants.expoConfig?.version}`;
 }
 
-function enqueueWrite(write: () => Promise<void>): Promise<void> {
+function enqueueWrite(writeToStorage: () => Promise<void>): Promise<void> {
   // After a failed write the stored state is unknown, so the next save writes every cache.
-  lastWrite = lastWrite
-    .then(write)
-    .catch(() => caches.forEach((cache) => modifiedCaches.add(cache)));
-  return lastWrite;
+  return enqueueTask(() =>
+    writeToStorage().catch(() => caches.forEach((cache) => modifiedCaches.add(cache))),
+  );
 }
 
 /** Write the caches before the checkpoint, so that the stored lastEventId is never ahead of them. */
@@ -94,21 +94,15 @@ export async function restoreCaches(): Promise<void> {
 export function startCacheSaving(): () => void {
   saveTask = createCoalescedTask(saveCaches, SAVE_DELAY_MS);
   const unsubscribeFromSync = useSyncStore.subscribe(saveTask.schedule);
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+  const unsubscribeFromAppState = subscribeToAppState((appState) => {
     if (appState !== 'active') void saveCaches();
   });
   return () => {
     saveTask?.cancel();
     saveTask = undefined;
     unsubscribeFromSync();
-    appStateSubscription.remove();
+    unsubscribeFromAppState();
   };
 }
 
 subscribeToSessionEnd(() => void clearCaches());
-
-useSessionStore.subscribe(({ session }, { session: previousSession }) => {
-  if (session && previousSession && session.user.orgId !== previousSession.user.orgId) {
-    void clearCaches();
-  }
-});

@@ -6,7 +6,7 @@ import type { FileStorage } from './file-storage';
 
 // iOS moves these directories when the app is updated, so no absolute URI is ever stored.
 const retainedDirectory = new Directory(Paths.document, 'outbox');
-const downloadDirectory = new Directory(Paths.cache, 'attachments');
+export const downloadDirectory = new Directory(Paths.cache, 'attachments');
 
 export const phoneFileStorage: FileStorage = {
   async getByteCount(uri) {

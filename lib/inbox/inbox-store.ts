@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { ConversationResponse } from '@/lib/api/generated';
 import { registerCache } from '@/lib/cache/persistence';
 import { mergeByVersion } from '@/lib/cache/versions';
+import { erasedConversationIds } from '@/lib/privacy/erased-conversations';
 import { subscribeToEvent } from '@/lib/realtime/events';
 
 import { getInboxSnapshot, type InboxState } from './inbox-state';
@@ -17,6 +18,7 @@ export const useInboxStore = create<InboxState>(() => ({
 
 /** Cache `conversation`, from an event or a response, unless a newer version is cached. */
 export function storeConversation(conversation: ConversationResponse): void {
+  if (erasedConversationIds.has(conversation.id)) return;
   useInboxStore.setState((state) => ({
     conversationsById: mergeByVersion(state.conversationsById, [conversation]),
   }));

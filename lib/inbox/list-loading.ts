@@ -7,6 +7,7 @@ import {
 } from '@/lib/cache/loaded-range';
 import { getSyncGeneration } from '@/lib/cache/sync-store';
 import { mergeByVersion } from '@/lib/cache/versions';
+import { erasedConversationIds } from '@/lib/privacy/erased-conversations';
 import { getSessionUser } from '@/lib/session/session-store';
 
 import type { InboxQuery } from './folders';
@@ -49,8 +50,9 @@ async function loadPage(query: InboxQuery, previousRange?: LoadedRange): Promise
     const isListed = page.items.some(({ id }) => id === conversation.id);
     if (!isOnEarlierPage && isUnchanged && !isListed) delete conversationsById[conversation.id];
   }
+  const conversations = page.items.filter(({ id }) => !erasedConversationIds.has(id));
   useInboxStore.setState({
-    conversationsById: mergeByVersion(conversationsById, page.items),
+    conversationsById: mergeByVersion(conversationsById, conversations),
     lists: upsertList(state, list),
   });
 }

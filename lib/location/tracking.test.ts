@@ -3,10 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getServices } from '@/lib/device/services';
 import { useDirectoryStore } from '@/lib/directory/directory-store';
 import { publishEvent } from '@/lib/realtime/events';
-import { endSession, startSession } from '@/lib/session/session-store';
+import { endSession, setSessionUser, startSession } from '@/lib/session/session-store';
 import { fakeServer } from '@/test/fake-server';
+import { flushPromises } from '@/test/flush-promises';
 import { buildSharing } from '@/test/location-factories';
-import { buildSession } from '@/test/session-factories';
+import { buildSession, buildUser } from '@/test/session-factories';
 
 import { changeSharingMode } from './sharing-actions';
 import { useSharingStore } from './sharing-store';
@@ -20,7 +21,6 @@ const POINT = { lat: 51.123456, lng: 6.2 };
 let tracker, serverSharing, stopSharing;
 
 const advanceTo = (time) => jest.advanceTimersByTimeAsync(time - Date.now());
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 const listUploads = () => fakeServer.getRequests('PUT /location').map(({ body }) => body);
 
 async function shareFromWindowStart() {
@@ -30,7 +30,7 @@ async function shareFromWindowStart() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: START_TIME - 7 * MINUTE_MS });
+  jest.setSystemTime(START_TIME - 7 * MINUTE_MS);
   serverSharing = buildSharing();
   fakeServer.setResponse('PUT /location');
   fakeServer.setResponse('GET /me/location-sharing', () => serverSharing);
@@ -51,7 +51,6 @@ beforeEach(async () => {
 afterEach(async () => {
   stopSharing();
   await flushPromises();
-  jest.useRealTimers();
 });
 
 test.each([
@@ -212,4 +211,22 @@ test('a failed position request is reported', async () => {
   await shareFromWindowStart();
 
   expect(useSharingStore.getState().hasPositionError).toBe(true);
+});
+
+test('leaving the organisation stops tracking', async () => {
+  await shareFromWindowStart();
+
+  stopSharing();
+  setSessionUser(buildUser({ orgId: null }));
+  await flushPromises();
+
+  expect(tracker.isTracking).toBe(false);
+});
+
+test('the position is uploaded although no reminder can be scheduled', async () => {
+  jest.spyOn(tracker, 'scheduleReminders').mockRejectedValue(new Error('Not authorized'));
+
+  await shareFromWindowStart();
+
+  expect(listUploads()).toHaveLength(1);
 });

@@ -64,5 +64,5 @@ export function useOutboxItem(itemId: string): OutboxItem | undefined {
 }
 
 subscribeToSessionEnd((reason) => {
-  if (reason === 'signedOut') useOutboxStore.setState({ items: [] });
+  if (reason !== 'expired') useOutboxStore.setState({ items: [] });
 });

@@ -26,12 +26,9 @@ async function sendOffline(...bodies) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   startSession(buildSession());
   inbox = new FakeInbox();
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('sends offline messages once and in order after a restart', async () => {
   await sendOffline('One', 'Two', 'Three');
@@ -106,6 +103,14 @@ test('discards the queued messages when another user signs in after an expiry', 
 
   endSession('expired');
   startSession(buildSession({ user: buildUser({ id: 'user-joris' }) }));
+
+  expect(getItems()).toEqual([]);
+});
+
+test('discards the queued messages when the user leaves the organisation', async () => {
+  await sendOffline('One');
+
+  startSession(buildSession({ user: buildUser({ orgId: null }) }));
 
   expect(getItems()).toEqual([]);
 });

@@ -1,41 +1,53 @@
 import { queryClient } from '@/lib/api/query-client';
+import { combineStopFunctions } from '@/lib/async/stop-functions';
 import { getServices } from '@/lib/device/services';
 import { useInboxStore } from '@/lib/inbox/inbox-store';
 import { useOutboxStore } from '@/lib/outbox/outbox-store';
 import { subscribeToEvent } from '@/lib/realtime/events';
+import { invalidateQueries } from '@/lib/realtime/query-invalidation';
+import { clearDraftFiles } from '@/lib/threads/draft-files';
 import { getDraftKey, setDraftText } from '@/lib/threads/draft-store';
 import { useThreadStore } from '@/lib/threads/thread-store';
-import { invalidateQueries } from '@/lib/realtime/query-invalidation';
 
-function omitKeys<Value>(record: Record<string, Value>, keys: string[]): Record<string, Value> {
-  return Object.fromEntries(Object.entries(record).filter(([key]) => !keys.includes(key)));
+import { erasedConversationIds } from './erased-conversations';
+
+function omitKey<Value>(record: Record<string, Value>, omittedKey: string): Record<string, Value> {
+  return Object.fromEntries(Object.entries(record).filter(([key]) => key !== omittedKey));
 }
 
-function removeConversations(conversationIds: string[]): void {
+function eraseConversation(conversationId: string): void {
+  erasedConversationIds.add(conversationId);
   useInboxStore.setState((state) => ({
-    conversationsById: omitKeys(state.conversationsById, conversationIds),
+    conversationsById: omitKey(state.conversationsById, conversationId),
   }));
-  useThreadStore.setState((threads) => omitKeys(threads, conversationIds), true);
+  useThreadStore.setState((threads) => omitKey(threads, conversationId), true);
   useOutboxStore.setState(({ items }) => ({
-    items: items.filter((item) => !conversationIds.includes(item.conversationId)),
+    items: items.filter((item) => item.conversationId !== conversationId),
   }));
-  for (const conversationId of conversationIds) {
-    setDraftText(getDraftKey(conversationId, 'message'), '');
-    setDraftText(getDraftKey(conversationId, 'note'), '');
+  for (const mode of ['message', 'note'] as const) {
+    const draftKey = getDraftKey(conversationId, mode);
+    setDraftText(draftKey, '');
+    clearDraftFiles(draftKey);
   }
+  void getServices().pushGateway.dismissNotifications(conversationId);
 }
 
 /** Files and query results are not indexed by contact, so all of them are fetched again. */
 async function discardFetchedData(): Promise<void> {
   await getServices().fileStorage.deleteDownloads();
-  queryClient.removeQueries({ type: 'inactive' });
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   await invalidateQueries();
 }
 
 /** Remove each erased contact from this phone. Returns the stop function. */
 export function startContactErasure(): () => void {
-  return subscribeToEvent('contact.erased', ({ data }) => {
-    removeConversations(data.conversationIds);
-    void discardFetchedData();
-  });
+  return combineStopFunctions([
+    subscribeToEvent('contact.erased', ({ data }) => {
+      data.conversationIds.forEach(eraseConversation);
+      void discardFetchedData();
+    }),
+    // The missed events may include an erasure.
+    subscribeToEvent('sync.reset', discardFetchedData),
+    () => erasedConversationIds.clear(),
+  ]);
 }

@@ -9,13 +9,14 @@ export type SessionUser = SessionResponse['user'];
 /**
  * 'expired': the server rejected the refresh token, and the same user may sign in again.
  * 'signedOut': the user signed out, or a different user signed in after an expiry.
+ * 'leftOrganisation': the user stays signed in, but no longer belongs to the same organisation.
  */
-export type SessionEndReason = 'signedOut' | 'expired';
+type SessionEndReason = 'signedOut' | 'expired' | 'leftOrganisation';
 
 type SessionState = {
   session?: SessionResponse;
   /** The user of the last session if it expired, until the next sign-in. */
-  expiredUser?: Pick<SessionUser, 'id' | 'email'>;
+  expiredUser?: Pick<SessionUser, 'id' | 'email' | 'orgId'>;
 };
 
 export const useSessionStore = create<SessionState>()(
@@ -41,14 +42,26 @@ export function subscribeToSessionEnd(listener: (reason: SessionEndReason) => vo
 
 export function endSession(reason: SessionEndReason): void {
   const user = getSessionUser();
-  const expiredUser = user && reason === 'expired' ? { id: user.id, email: user.email } : undefined;
+  const expiredUser =
+    user && reason === 'expired'
+      ? { id: user.id, email: user.email, orgId: user.orgId }
+      : undefined;
   useSessionStore.setState({ session: undefined, expiredUser });
   sessionEndListeners.forEach((listener) => listener(reason));
 }
 
+function leaveOrganisation(session: SessionResponse): void {
+  // Without an orgId the member subscriptions stop, before the listeners clear their data.
+  useSessionStore.setState({ session: { ...session, user: { ...session.user, orgId: null } } });
+  sessionEndListeners.forEach((listener) => listener('leftOrganisation'));
+}
+
+/** Store `session`, after clearing the data of any other user or organisation. */
 export function startSession(session: SessionResponse): void {
   const previousUser = getSessionUser() ?? useSessionStore.getState().expiredUser;
   if (previousUser && previousUser.id !== session.user.id) endSession('signedOut');
+  else if (previousUser?.orgId && previousUser.orgId !== session.user.orgId)
+    leaveOrganisation(session);
   useSessionStore.setState({ session, expiredUser: undefined });
 }
 
@@ -59,5 +72,5 @@ export function getSessionUser(): SessionUser | undefined {
 /** Replace the cached profile, unless `user` is no longer the signed-in user. */
 export function setSessionUser(user: SessionUser): void {
   const { session } = useSessionStore.getState();
-  if (session?.user.id === user.id) useSessionStore.setState({ session: { ...session, user } });
+  if (session?.user.id === user.id) startSession({ ...session, user });
 }

@@ -24,6 +24,14 @@ test('stores the tokens in secure storage', async () => {
   expect(await readStoredSession()).toContain(session.refreshToken);
 });
 
+test('clears the query cache when the user moves to another organisation', () => {
+  queryClient.setQueryData(['labels'], []);
+
+  startSession(buildSession({ user: buildUser({ orgId: 'org-other' }) }));
+
+  expect(queryClient.getQueryData(['labels'])).toBeUndefined();
+});
+
 describe('signOut', () => {
   test('removes the tokens from secure storage', async () => {
     await signOut();

@@ -26,6 +26,10 @@ export function removeDraftFile(draftKey: string, file: LocalFile): void {
   });
 }
 
+export function clearDraftFiles(draftKey: string): void {
+  useDraftFileStore.setState({ [draftKey]: NO_FILES });
+}
+
 subscribeToSessionEnd((reason) => {
-  if (reason === 'signedOut') useDraftFileStore.setState({}, true);
+  if (reason !== 'expired') useDraftFileStore.setState({}, true);
 });

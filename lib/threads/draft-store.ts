@@ -50,5 +50,5 @@ export function setDraftText(draftKey: string, text: string): void {
 }
 
 subscribeToSessionEnd((reason) => {
-  if (reason === 'signedOut') useDraftStore.setState({ drafts: [] });
+  if (reason !== 'expired') useDraftStore.setState({ drafts: [] });
 });

@@ -4,6 +4,7 @@ import { flushOutbox } from '@/lib/outbox/sender';
 import { startSession } from '@/lib/session/session-store';
 import { FakeInbox } from '@/test/fake-inbox';
 import { fakeServer } from '@/test/fake-server';
+import { flushPromises } from '@/test/flush-promises';
 import { buildSession } from '@/test/session-factories';
 
 import { addDraftFiles, getDraftFiles } from './draft-files';
@@ -15,8 +16,6 @@ const MESSAGE_ROUTE = 'POST /conversations/:id/messages';
 const PHOTO = { uri: 'file:///a.jpg', name: 'a.jpg', contentType: 'image/jpeg', byteCount: 10 };
 const AUDIO = { uri: 'file:///a.mp3', name: 'a.mp3', contentType: 'audio/mpeg', byteCount: 10 };
 let inbox;
-
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 async function sendFiles(files, text, mode = 'message') {
   const draftKey = getDraftKey(CONVERSATION_ID, mode);
@@ -89,4 +88,14 @@ test('a file that cannot be copied stays in the draft with its text', async () =
 
   expect(getDraftText(CONVERSATION_ID)).toBe('The valve');
   expect(getDraftFiles(CONVERSATION_ID)).toEqual([PHOTO]);
+});
+
+test('text that is typed while a file is copied stays in the draft', async () => {
+  getServices().fileStorage.retainFile.mockImplementation(async () =>
+    setDraftText(CONVERSATION_ID, 'The valve See you'),
+  );
+
+  await sendFiles([PHOTO], 'The valve');
+
+  expect(getDraftText(CONVERSATION_ID)).toBe('See you');
 });

@@ -26,6 +26,11 @@ function buildContent(mode: ComposerMode, body: string, file?: LocalFile): Outbo
   return { kind: 'note', body, mentionedUserIds: [...new Set(userIds)] };
 }
 
+/** Remove `sentText` from the draft, and keep what the user typed while a file was copied. */
+function removeSentText(draftKey: string, sentText: string): void {
+  setDraftText(draftKey, getDraftText(draftKey).replace(sentText, '').trimStart());
+}
+
 /** Move the draft to the outbox. If a file cannot be copied, the remainder stays in the draft. */
 export async function sendDraft(conversationId: string, mode: ComposerMode): Promise<void> {
   const draftKey = getDraftKey(conversationId, mode);
@@ -41,6 +46,6 @@ export async function sendDraft(conversationId: string, mode: ComposerMode): Pro
     const isCaptioned = file === captionedFile;
     await enqueueFile(conversationId, buildContent(mode, isCaptioned ? body : '', file), file);
     removeDraftFile(draftKey, file);
-    if (isCaptioned) setDraftText(draftKey, '');
+    if (isCaptioned) removeSentText(draftKey, body);
   }
 }

@@ -2,6 +2,7 @@ import { listMessages, retryMessage } from '@/lib/api/generated';
 import { getPageRange, isInRange, isRangeCurrent } from '@/lib/cache/loaded-range';
 import { getSyncGeneration } from '@/lib/cache/sync-store';
 import { mergeByVersion } from '@/lib/cache/versions';
+import { erasedConversationIds } from '@/lib/privacy/erased-conversations';
 
 import { getMessageSortKey } from './thread-state';
 import { getThread, storeMessage, updateThread } from './thread-store';
@@ -13,7 +14,9 @@ export async function refreshThread(conversationId: string): Promise<void> {
   const generation = getSyncGeneration();
   const { data: page } = await listMessages({ path: { conversation_id: conversationId } });
   const thread = getThread(conversationId);
-  if (!thread || generation !== getSyncGeneration()) return;
+  const isOutdated =
+    generation !== getSyncGeneration() || erasedConversationIds.has(conversationId);
+  if (!thread || isOutdated) return;
 
   const { range, messagesById } = thread;
   const oldestMessage = page.items.at(-1);
