@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { spacing } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import { playHaptic } from '@/lib/feedback/haptics';
@@ -19,6 +18,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   function renderTab(route: TabRoute, index: number) {
     const options = descriptors[route.key]?.options;
     const isFocused = index === state.index;
+const itemProps = { focused: isFocused, color: colors.accent };
 
     function handlePress() {
       playHaptic('selection');
@@ -41,17 +41,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             { backgroundColor: isFocused ? colors.primaryContainer : colors.surface },
           ]}
         >
-          {options?.tabBarIcon?.({ focused: isFocused, color: colors.accent, size: 24 })}
+          {options?.tabBarIcon?.({ ...itemProps, size: 24 })}
         </View>
-        <AppText
-          variant="labelSmall"
-          weight={isFocused ? 'semibold' : 'medium'}
-          color={isFocused ? 'accent' : 'onSurfaceSubtle'}
-          maxFontSizeMultiplier={1.3}
-          numberOfLines={1}
-        >
-          {options?.title}
-        </AppText>
+        {typeof options?.tabBarLabel === 'function' && options.tabBarLabel({ ...itemProps, position: 'below-icon', children: route.name })}
       </Pressable>
     );
   }

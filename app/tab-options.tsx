@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import type { IconName } from '@/constants/icons';
-import { i18n } from '@/lib/i18n';
+
+import { TabLabel } from './tab-label';
 
 type TabDefinition = {
   titleKey: ParseKeys;
@@ -22,7 +23,7 @@ export function createTabOptions({
   badge,
 }: TabDefinition): BottomTabNavigationOptions {
   return {
-    title: i18n.t(titleKey),
+    tabBarLabel: ({ focused }) => <TabLabel titleKey={titleKey} isFocused={focused} />,
     tabBarIcon: ({ focused, size }) => (
       <>
         <Icon

@@ -110,6 +110,11 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Text follows the system size up to this factor, which WCAG 1.4.4 requires. */
+export const MAX_FONT_SCALE = 2;
+/** The limit for chips, badges and tab labels, which share a row and cannot wrap. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 export const spacing = {
   xxsmall: 2,
   xsmall: 4,
@@ -127,7 +132,7 @@ export const radii = { small: 8, control: 10, medium: 12, large: 16, full: 999 }
 export const sizes = { touchTarget: 44, button: 48, header: 56 };
 
 /** Animation durations in milliseconds. */
-export const durations = { selection: 150, exit: 200, enter: 250, skeletonPulse: 1200 };
+export const durations = { selection: 150, list: 200, exit: 200, enter: 250, skeletonPulse: 1200 };
 
 export const shadows = {
   floating: { boxShadow: '0 4px 16px #0A132224' },

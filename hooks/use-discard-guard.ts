@@ -9,12 +9,15 @@ type DiscardGuard = {
 };
 
 /** Ask for confirmation before the screen is removed while `hasUnsavedChanges` is true. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  confirmLeave = confirmDiscard,
+): DiscardGuard {
   const navigation = useNavigation();
   const isBypassed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isBypassed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isBypassed.current || (await confirmLeave())) navigation.dispatch(data.action);
   });
 
   function leaveScreen(navigate = () => navigation.goBack()) {

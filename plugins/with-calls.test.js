@@ -7,7 +7,14 @@ const path = require('node:path');
 const { updateAppDelegate, updateBridgingHeader } = require('./ios-call-sources');
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
-const PREBUILD_INPUTS = ['app.config.ts', 'app.json', 'assets', 'package.json', 'plugins'];
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'app.json',
+  'assets',
+  'locales',
+  'package.json',
+  'plugins',
+];
 const PREBUILD_TIMEOUT_MS = 180_000;
 
 let outputDirectory;
@@ -44,6 +51,12 @@ describe('acceptance check 5: the generated iOS project', () => {
   test('sets up calls before it starts React Native', () => {
     expect(readAppDelegate()).toMatch(
       /didFinishLaunchingWithOptions[^}]*setUpCalls\(\)[^]*startReactNative/,
+    );
+  });
+
+  test('has the permission texts in Dutch', () => {
+    expect(readOutput('ios/Crewline/Supporting/nl.lproj/InfoPlist.strings')).toMatch(
+      /NSMicrophoneUsageDescription.*microfoon/,
     );
   });
 

@@ -1,15 +1,13 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { DateTimeField } from '@/components/ui/date-time-field';
+import { DateTimeFields } from '@/components/ui/date-time-fields';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { OptionRow } from '@/components/ui/option-row';
 import { RowGroup } from '@/components/ui/row-group';
-import { spacing } from '@/constants/theme';
 import type { CallbackResponse } from '@/lib/api/generated';
 import { useDirectoryStore } from '@/lib/directory/directory-store';
 import { formatContactName } from '@/lib/directory/display-names';
@@ -28,7 +26,6 @@ export function CallbackForm({ conversationId, callback }: CallbackFormProps) {
   const { control, submitForm, isSaving, cancellation } = useCallbackForm(conversationId, callback);
   const dueAt = useController({ control, name: 'dueAt' });
   const assigneeId = useController({ control, name: 'assigneeId' }).field;
-  const dueAtProps = { value: dueAt.field.value, onChange: dueAt.field.onChange };
   const assigneeOptions = [
     { value: '', title: t('agenda.editor.anyone') },
     ...users.filter((user) => user.isActive).map((user) => ({ value: user.id, title: user.name })),
@@ -41,21 +38,13 @@ export function CallbackForm({ conversationId, callback }: CallbackFormProps) {
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}
     >
       <Card padding="form">
-        <View style={styles.dueAt}>
-          <DateTimeField
-            {...dueAtProps}
-            mode="date"
-            label={t('agenda.editor.date')}
-            error={dueAt.fieldState.error?.message}
-            style={styles.date}
-          />
-          <DateTimeField
-            {...dueAtProps}
-            mode="time"
-            label={t('agenda.editor.time')}
-            style={styles.time}
-          />
-        </View>
+        <DateTimeFields
+          dateLabel={t('agenda.editor.date')}
+          timeLabel={t('agenda.editor.time')}
+          value={dueAt.field.value}
+          error={dueAt.fieldState.error?.message}
+          onChange={dueAt.field.onChange}
+        />
         <FormTextField
           control={control}
           name="note"
@@ -86,9 +75,3 @@ export function CallbackForm({ conversationId, callback }: CallbackFormProps) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  dueAt: { flexDirection: 'row', gap: spacing.small },
-  date: { flex: 3 },
-  time: { flex: 2 },
-});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
-import { radii, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import type { CallbackResponse } from '@/lib/api/generated';
 import { formatDate, formatLongDate } from '@/lib/format/dates';
@@ -37,10 +37,10 @@ export function DayStrip({ now, callbacks, selectedOffset, onSelect }: DayStripP
         onPress={() => onSelect(offset)}
         style={[styles.day, isSelected && { backgroundColor: colors.primary }]}
       >
-        <AppText variant="labelMedium" color={isSelected ? 'onPrimarySubtle' : 'onSurfaceSubtle'}>
+        <AppText variant="labelMedium" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} color={isSelected ? 'onPrimarySubtle' : 'onSurfaceSubtle'}>
           {formatDate(day, 'EEE')}
         </AppText>
-        <AppText variant="titleLarge" color={isSelected ? 'onPrimary' : 'onSurface'}>
+        <AppText variant="titleLarge" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} color={isSelected ? 'onPrimary' : 'onSurface'}>
           {formatDate(day, 'd')}
         </AppText>
         <View style={[styles.dot, hasCallbacks && { backgroundColor: dotColor }]} />

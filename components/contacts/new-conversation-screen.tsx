@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView } from '@/components/ui/empty-view';
+import { NoNumberView } from '@/components/numbers/no-number-view';
 import { FormScreen } from '@/components/ui/form-screen';
 import { SearchField } from '@/components/ui/search-field';
 import { MAX_SEARCH_QUERY_LENGTH } from '@/constants/search';
@@ -12,6 +12,7 @@ import { startConversationMutation } from '@/lib/api/generated/@tanstack/react-q
 import { useDirectoryStore } from '@/lib/directory/directory-store';
 import { storeConversation } from '@/lib/inbox/inbox-store';
 import { useInboxQuery } from '@/lib/inbox/selection-store';
+import { isLinkedNumber } from '@/lib/templates/template-selection';
 
 import { RecipientList } from './recipient-list';
 import { SenderField } from './sender-field';
@@ -23,9 +24,7 @@ export function NewConversationScreen({ route }: NewConversationScreenProps) {
   const navigation = useNavigation();
   const [query, setQuery] = useState(route.params?.query ?? '');
   const [numberId, setNumberId] = useState(useInboxQuery().numberId);
-  const numbers = useDirectoryStore((state) => state.numbers).filter(
-    ({ status }) => status === 'active' || status === 'error',
-  );
+  const numbers = useDirectoryStore((state) => state.numbers).filter(isLinkedNumber);
   const number = numbers.find(({ id }) => id === numberId) ?? numbers[0];
   const { mutate: startConversation, isPending } = useMutation(startConversationMutation());
 
@@ -61,11 +60,7 @@ export function NewConversationScreen({ route }: NewConversationScreenProps) {
           />
         </>
       ) : (
-        <EmptyView
-          icon="phone-plus-outline"
-          title={t('contacts.newConversation.noNumber.title')}
-          message={t('contacts.newConversation.noNumber.message')}
-        />
+        <NoNumberView />
       )}
     </FormScreen>
   );

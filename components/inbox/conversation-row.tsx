@@ -19,6 +19,7 @@ import { RowAssignee } from './row-assignee';
 import { RowLabels } from './row-labels';
 import { RowPreview } from './row-preview';
 import { SwipeableRow } from './swipeable-row';
+import { useStatusToggle } from './use-status-toggle';
 
 const AVATAR_SIZE = 44;
 export const ROW_DIVIDER_INSET = AVATAR_SIZE + 2 * spacing.medium;
@@ -27,6 +28,8 @@ type ConversationRowProps = {
   conversationId: string;
   /** The start of the current day, so that the timestamp re-renders after midnight. */
   today: number;
+  /** True if closing or reopening removes the conversation from this list. */
+  isListedByStatus: boolean;
   onAssign: (conversation: ConversationResponse) => void;
 };
 
@@ -34,24 +37,31 @@ type ConversationRowProps = {
 export const ConversationRow = memo(function ConversationRow({
   conversationId,
   today,
+  isListedByStatus,
   onAssign,
 }: ConversationRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const conversation = useCachedConversation(conversationId);
   const sessionUserId = useSessionUser().id;
+  const { pendingConversationId, toggleStatus } = useStatusToggle();
   if (!conversation) return null;
 
   const { contact, unreadCount, labelIds, assigneeId } = conversation;
   const isUnread = unreadCount > 0;
   const channel = conversation.lastMessage?.call ? 'call' : 'whatsapp';
   const hasLabels = labelIds.length > 0;
-  const actions = listRowActions(conversation, () => onAssign(conversation));
+  const actions = listRowActions(
+    conversation,
+    () => onAssign(conversation),
+    () => toggleStatus(conversation),
+  );
 
   return (
     <SwipeableRow
       itemId={conversationId}
       actions={actions}
+      isCollapsed={isListedByStatus && pendingConversationId === conversationId}
       onPress={() => navigation.navigate('Conversation', { conversationId })}
       style={styles.row}
     >

@@ -1,10 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { NoNumberView } from '@/components/numbers/no-number-view';
 import { SetupChecklist } from '@/components/onboarding/setup-checklist';
 import { EmptyView } from '@/components/ui/empty-view';
 import type { IconName } from '@/constants/icons';
 import { useIsAdmin } from '@/hooks/use-is-admin';
 import type { InboxFolder } from '@/lib/api/generated';
+import { listNumbersOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import type { InboxQuery } from '@/lib/inbox/folders';
 import { updateInboxQuery } from '@/lib/inbox/selection-store';
 
@@ -24,6 +27,8 @@ type EmptyFolderViewProps = { query: InboxQuery; newCount: number };
 export function EmptyFolderView({ query, newCount }: EmptyFolderViewProps) {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
+  const hasNoNumber = useQuery(listNumbersOptions()).data?.items.length === 0;
+  if (hasNoNumber && !isAdmin) return <NoNumberView />;
 
   if (query.numberId || query.labelId) {
     return (

@@ -1,7 +1,3 @@
-import {
-  closeConversation,
-  reopenConversation,
-} from '@/components/conversation/header/status-actions';
 import { showErrorToast } from '@/lib/api/error-messages';
 import type { ConversationResponse } from '@/lib/api/generated';
 import { useDirectoryStore } from '@/lib/directory/directory-store';
@@ -12,8 +8,9 @@ import { updateAssignee } from '@/lib/inbox/conversation-actions';
 import type { RowAction } from './swipeable-row';
 
 export function listRowActions(
-  { id, status }: ConversationResponse,
+  { status }: ConversationResponse,
   onAssign: () => void,
+  onToggleStatus: () => void,
 ): RowAction[] {
   return [
     {
@@ -29,14 +26,14 @@ export function listRowActions(
           label: i18n.t('conversation.reopen'),
           icon: 'restore',
           fill: 'positiveFill',
-          onPress: () => reopenConversation(id),
+          onPress: onToggleStatus,
         }
       : {
           name: 'close',
           label: i18n.t('conversation.close'),
           icon: 'check',
           fill: 'positiveFill',
-          onPress: () => closeConversation(id),
+          onPress: onToggleStatus,
         },
   ];
 }

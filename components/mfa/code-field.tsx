@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { FieldError } from '@/components/ui/field-error';
 import { radii, spacing } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 
@@ -60,11 +61,7 @@ export function CodeField({ value, error, autoFocus, onChange, onComplete }: Cod
           style={[StyleSheet.absoluteFill, styles.input, { color: colors.background }]}
         />
       </View>
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="labelMedium" color="error">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

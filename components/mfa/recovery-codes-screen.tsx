@@ -8,7 +8,9 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { useCloseScreen } from '@/hooks/use-close-screen';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { copyText } from '@/lib/feedback/clipboard';
+import { confirmAction } from '@/lib/feedback/dialogs';
 
 type RecoveryCodesScreenProps = StaticScreenProps<{ recoveryCodes: string[] }>;
 
@@ -16,12 +18,20 @@ export function RecoveryCodesScreen({ route }: RecoveryCodesScreenProps) {
   const { t } = useTranslation();
   const { recoveryCodes } = route.params;
   const closeScreen = useCloseScreen();
+  const { leaveScreen } = useDiscardGuard(true, () =>
+    confirmAction({
+      icon: 'lifebuoy',
+      title: t('mfa.recovery.title'),
+      message: t('mfa.recovery.warning'),
+      confirmLabel: t('mfa.recovery.done'),
+    }),
+  );
 
   return (
     <AuthScreen
       title={t('mfa.recovery.title')}
       message={t('mfa.recovery.message')}
-      footer={<Button label={t('mfa.recovery.done')} onPress={closeScreen} />}
+      footer={<Button label={t('mfa.recovery.done')} onPress={() => leaveScreen(closeScreen)} />}
     >
       <Card padding="form" style={styles.codes}>
         {recoveryCodes.map((code) => (

@@ -2,34 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '@/components/ui/button';
-import { EmptyView } from '@/components/ui/empty-view';
+import { Button } from '@/components/ui/button';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { RowGroup } from '@/components/ui/row-group';
 import { listNumbersOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
+import { NoNumberView } from './no-number-view';
 import { NumberRow } from './number-row';
 
 export function NumbersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useQuery(listNumbersOptions());
-  const linkAction: ButtonProps = {
-    icon: 'plus',
-    label: t('numbers.link.title'),
-    onPress: () => navigation.navigate('LinkNumber'),
-  };
 
   return (
     <QueryScreen title={t('numbers.title')} query={query} errorTitle={t('numbers.loadFailed')}>
       {({ items }) =>
         items.length === 0 ? (
-          <EmptyView
-            icon="phone-plus-outline"
-            title={t('numbers.emptyTitle')}
-            message={t('numbers.emptyMessage')}
-            action={linkAction}
-          />
+          <NoNumberView />
         ) : (
           <>
             <RowGroup dividerInset={68}>
@@ -41,7 +31,12 @@ export function NumbersScreen() {
                 />
               ))}
             </RowGroup>
-            <Button variant="tonal" {...linkAction} />
+            <Button
+              variant="tonal"
+              icon="plus"
+              label={t('numbers.link.title')}
+              onPress={() => navigation.navigate('LinkNumber')}
+            />
           </>
         )
       }

@@ -1,17 +1,15 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ColleagueAvatar } from '@/components/team/colleague-avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { DateTimeField } from '@/components/ui/date-time-field';
+import { DateTimeFields } from '@/components/ui/date-time-fields';
 import { DeleteButton } from '@/components/ui/delete-button';
 import { FormOptionRow } from '@/components/ui/form-option-row';
 import { FormScreen } from '@/components/ui/form-screen';
 import { RowGroup } from '@/components/ui/row-group';
-import { spacing } from '@/constants/theme';
 import type { ShiftResponse } from '@/lib/api/generated';
 import { useDirectoryStore } from '@/lib/directory/directory-store';
 
@@ -22,24 +20,15 @@ type BoundaryFieldsProps = { control: Control<ShiftValues>; name: 'start' | 'end
 function BoundaryFields({ control, name }: BoundaryFieldsProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const valueProps = { value: field.value, onChange: field.onChange };
 
   return (
-    <View style={styles.boundary}>
-      <DateTimeField
-        {...valueProps}
-        mode="date"
-        label={t(`onCall.${name}Date`)}
-        error={fieldState.error?.message}
-        style={styles.date}
-      />
-      <DateTimeField
-        {...valueProps}
-        mode="time"
-        label={t(`onCall.${name}Time`)}
-        style={styles.time}
-      />
-    </View>
+    <DateTimeFields
+      dateLabel={t(`onCall.${name}Date`)}
+      timeLabel={t(`onCall.${name}Time`)}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={field.onChange}
+    />
   );
 }
 
@@ -88,9 +77,3 @@ export function ShiftEditorScreen({ route }: ShiftEditorScreenProps) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  boundary: { flexDirection: 'row', gap: spacing.small },
-  date: { flex: 3 },
-  time: { flex: 2 },
-});

@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { FieldError } from '@/components/ui/field-error';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { sizes, spacing } from '@/constants/theme';
 import { formatMoney } from '@/lib/quotes/decimals';
-import {
-  MAX_DESCRIPTION_LENGTH,
-  parseLineNumbers,
-  type LineInput,
-} from '@/lib/quotes/quote-schema';
+import { MAX_DESCRIPTION_LENGTH, parseLineNumbers, type LineInput } from '@/lib/quotes/quote-schema';
 import { calculateLineAmount, roundAmount } from '@/lib/quotes/totals';
 
 import type { QuoteControl } from './use-quote-form';
@@ -56,9 +53,7 @@ export function LineFields({ control, index, line, currency, onRemove }: LineFie
         ))}
       </View>
       {errorMessages.map((message) => (
-        <AppText key={message} role="alert" variant="labelMedium" color="error">
-          {message}
-        </AppText>
+        <FieldError key={message} message={message} />
       ))}
       <View style={[styles.row, styles.amountRow]}>
         {onRemove && (

@@ -76,6 +76,6 @@ export function QuoteForm({ draft }: QuoteFormProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.small },
-  mainButton: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  mainButton: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,6 +29,7 @@ export function TeamMapScreen({ route: { params } }: TeamMapScreenProps) {
   const { MapView } = getServices();
   const isMapAvailable = !useIsOffline() && MapView !== undefined;
   const isMapShown = isMapAvailable && !isListPreferred;
+  usePreventRemove(isSearching, () => setIsSearching(false));
 
   function closeSearch(selectedFault: Fault | undefined) {
     setFault(selectedFault);

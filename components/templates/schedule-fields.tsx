@@ -2,11 +2,9 @@ import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { DateTimeField } from '@/components/ui/date-time-field';
+import { DateTimeFields } from '@/components/ui/date-time-fields';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { spacing } from '@/constants/theme';
 import type { TemplateInput } from '@/lib/templates/template-input';
 
 type ScheduleFieldsProps = { control: Control<TemplateInput> };
@@ -17,7 +15,6 @@ export function ScheduleFields({ control }: ScheduleFieldsProps) {
     field: { value, onChange },
     fieldState,
   } = useController({ control, name: 'scheduledAt' });
-  const fieldProps = { onChange, isLabelHidden: true, style: styles.field };
 
   return (
     <>
@@ -32,28 +29,16 @@ export function ScheduleFields({ control }: ScheduleFieldsProps) {
         }
       />
       {value && (
-        <View style={styles.row}>
-          <DateTimeField
-            {...fieldProps}
-            mode="date"
-            label={t('templates.schedule.date')}
-            value={value}
-            minimumDate={new Date()}
-          />
-          <DateTimeField
-            {...fieldProps}
-            mode="time"
-            label={t('templates.schedule.time')}
-            value={value}
-            error={fieldState.error?.message}
-          />
-        </View>
+        <DateTimeFields
+          dateLabel={t('templates.schedule.date')}
+          timeLabel={t('templates.schedule.time')}
+          isLabelHidden
+          value={value}
+          minimumDate={new Date()}
+          error={fieldState.error?.message}
+          onChange={onChange}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.small },
-  field: { flex: 1 },
-});

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoNumberView } from '@/components/numbers/no-number-view';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyView } from '@/components/ui/empty-view';
 import { IconButton } from '@/components/ui/icon-button';
@@ -74,11 +75,15 @@ export function TemplatesScreen() {
               />
             )}
             emptyView={
-              <EmptyView
-                icon="text-box-outline"
-                title={t('templates.empty.title')}
-                message={t(hasNumber ? 'templates.empty.message' : 'templates.noNumber')}
-              />
+              hasNumber ? (
+                <EmptyView
+                  icon="text-box-outline"
+                  title={t('templates.empty.title')}
+                  message={t('templates.empty.message')}
+                />
+              ) : (
+                <NoNumberView />
+              )
             }
           />
         )}

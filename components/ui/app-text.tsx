@@ -2,6 +2,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
   fontFamilies,
+  MAX_FONT_SCALE,
   typography,
   type ColorToken,
   type FontWeight,
@@ -32,6 +33,7 @@ export function AppText({
 
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

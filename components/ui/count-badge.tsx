@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, type ColorToken } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing, type ColorToken } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import { formatCount } from '@/lib/format/counts';
 
@@ -15,7 +15,12 @@ export function CountBadge({ count, fill = 'primary', color = 'onPrimary' }: Cou
 
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <AppText variant="labelSmall" weight="bold" color={color} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="labelSmall"
+        weight="bold"
+        color={color}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {formatCount(count)}
       </AppText>
     </View>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 
@@ -22,14 +23,20 @@ export function ErrorView({
   const { t } = useTranslation();
 
   return (
-    <StateView icon={icon} tone="error" {...text}>
-      <Button
-        label={t('common.tryAgain')}
-        icon="refresh"
-        isCompact
-        isLoading={isRetrying}
-        onPress={onRetry}
-      />
-    </StateView>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <StateView icon={icon} tone="error" {...text}>
+        <Button
+          label={t('common.tryAgain')}
+          icon="refresh"
+          isCompact
+          isLoading={isRetrying}
+          onPress={onRetry}
+        />
+      </StateView>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

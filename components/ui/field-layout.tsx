@@ -5,6 +5,7 @@ import { radii, sizes, spacing, type ColorToken } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 
 import { AppText } from './app-text';
+import { FieldError } from './field-error';
 
 export type FieldProps = {
   label: string;
@@ -49,11 +50,7 @@ export function FieldLayout({
         <View style={[styles.border, { borderColor, borderWidth: isFocused ? 2 : 1 }]} />
         {children}
       </View>
-      {error && !isErrorTextHidden ? (
-        <AppText role="alert" aria-live="polite" variant="labelMedium" color="error">
-          {error}
-        </AppText>
-      ) : null}
+      {!isErrorTextHidden && <FieldError message={error} />}
       {hint && !error ? (
         <AppText variant="labelMedium" color="onSurfaceSubtle">
           {hint}

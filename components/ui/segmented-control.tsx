@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { radii, shadows, sizes, spacing, tones, type Tone } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, radii, shadows, sizes, spacing, tones, type Tone } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import { playHaptic } from '@/lib/feedback/haptics';
 
@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string>({
       >
         <View style={[styles.segment, isSelected && selectedStyle]}>
           <AppText
-            variant="bodySmall"
+            variant="bodySmall" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             weight="semibold"
             color={isSelected ? 'accent' : 'onSurfaceVariant'}
             isCentered

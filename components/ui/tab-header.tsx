@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './app-text';
 
@@ -15,7 +15,7 @@ type TabHeaderProps = {
 export function TabHeader({ title, accessory, actions }: TabHeaderProps) {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="headlineSmall" numberOfLines={1}>
+      <AppText role="heading" variant="headlineSmall" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={1}>
         {title}
       </AppText>
       <View style={styles.accessory}>{accessory}</View>

@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { fontFamilies, sizes, spacing, typography } from '@/constants/theme';
+import { fontFamilies, MAX_FONT_SCALE, sizes, spacing, typography } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 
 import { FieldLayout, type FieldProps } from './field-layout';
@@ -39,6 +39,7 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.onSurfaceSubtle}
         cursorColor={colors.accent}
         {...inputProps}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -49,7 +50,17 @@ const toastConfig: ToastConfig = {
 export function ToastHost() {
   const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
 
-  return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />;
+  // The library's own keyboard avoidance works only on iOS.
+  return (
+    <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <Toast
+        config={toastConfig}
+        position="bottom"
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
+  );
 }
 
 const styles = StyleSheet.create({

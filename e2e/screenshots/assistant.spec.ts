@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { getMessageRow, openConversation, openFolder, sendReply } from '../support/inbox';
 import { seededAccounts, signIn } from '../support/session';
+import { openMoreEntry } from '../support/settings';
 
-async function openKnowledge(page: Page) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Knowledge' }).click();
-}
+
 
 test('translated thread with an AI reply', async ({ page }) => {
   await signIn(page, seededAccounts.sanne);
@@ -24,7 +20,7 @@ test('translated thread with an AI reply', async ({ page }) => {
 
 test('knowledge', async ({ page }) => {
   await signIn(page, seededAccounts.sanne);
-  await openKnowledge(page);
+  await openMoreEntry(page, 'Knowledge');
   await expect(page.getByText('4 of 4 ready')).toBeVisible();
   await page.getByRole('textbox', { name: 'Ask as' }).fill('What is the Sunday call-out fee?');
   await page.getByRole('button', { name: 'Ask', exact: true }).click();
@@ -39,7 +35,7 @@ test('knowledge', async ({ page }) => {
 
 test('knowledge, empty', async ({ page, organisation }) => {
   await signIn(page, organisation.admin);
-  await openKnowledge(page);
+  await openMoreEntry(page, 'Knowledge');
 
   await expect(page.getByRole('button', { name: 'Add a source' })).toBeVisible();
   await captureScreen(page, 'knowledge-empty');

@@ -27,12 +27,14 @@ export async function createNetwork(page: Page) {
   }
 
   return {
-    /** Leave requests to `path` pending until the returned function is called. */
-    async holdRequests(path: ApiPath): Promise<RestoreFunction> {
+    /** Leave requests to `path` pending. The returned function forwards them, or sends `response`. */
+    async holdRequests(path: ApiPath, response?: { status: number }): Promise<RestoreFunction> {
       const heldRoutes: Route[] = [];
       const stopIntercepting = await interceptRequests(path, (route) => heldRoutes.push(route));
       return async () => {
-        for (const route of heldRoutes) await route.continue();
+        for (const route of heldRoutes) {
+          await (response ? route.fulfill(response) : route.continue());
+        }
         await stopIntercepting();
       };
     },

@@ -26,9 +26,5 @@ export const contacts = {
     loadFailed: 'Couldn’t search your contacts',
     prompt: 'Who do you want to reach?',
     hint: 'Type a name or a full phone number. For another country, start with +.',
-    noNumber: {
-      title: 'No business number yet',
-      message: 'An admin needs to link a number before you can start a conversation.',
-    },
   },
 };

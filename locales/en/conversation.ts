@@ -53,6 +53,12 @@ export const conversation = {
     counter: '{{length, number}} / {{maxLength, number}}',
     tooLong: 'Too long to send: {{length, number}} / {{maxLength, number}}',
   },
+  unlinked: {
+    title: '{{name}} isn’t linked to WhatsApp',
+    admin: 'Link it to reply. Notes still work.',
+    agent: 'Ask an admin to link it. Notes still work.',
+    action: 'Link',
+  },
   window: {
     closed: '24-hour window closed',
     hoursLeft_one: '{{count}} hour left to reply',

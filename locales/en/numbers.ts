@@ -2,6 +2,8 @@ export const numbers = {
   title: 'Numbers',
   settings: 'Number settings',
   loadFailed: 'Couldn’t load your numbers',
+  askAdmin:
+    'Ask an admin to link your firm’s WhatsApp number. Customers’ messages then arrive in the inbox.',
   emptyTitle: 'No numbers yet',
   emptyMessage: 'Link a WhatsApp Business number, and its messages arrive in your team’s inbox.',
   statuses: { pending: 'Pending', active: 'Active', error: 'Error', unlinked: 'Unlinked' },

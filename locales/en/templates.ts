@@ -8,7 +8,6 @@ export const templates = {
     title: 'No templates yet',
     message: 'A template lets you write to a customer who hasn’t messaged you in 24 hours.',
   },
-  noNumber: 'Link a WhatsApp number first. Templates belong to its account.',
   variableCount_zero: 'no variables',
   variableCount_one: '{{count}} variable',
   variableCount_other: '{{count}} variables',

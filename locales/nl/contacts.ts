@@ -28,9 +28,5 @@ export const contacts: typeof english = {
     loadFailed: 'Kan je contacten niet doorzoeken',
     prompt: 'Wie wil je bereiken?',
     hint: 'Typ een naam of een volledig telefoonnummer. Begin voor een ander land met +.',
-    noNumber: {
-      title: 'Nog geen zakelijk nummer',
-      message: 'Een beheerder moet eerst een nummer koppelen voordat je een gesprek kunt beginnen.',
-    },
   },
 };

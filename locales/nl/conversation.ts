@@ -54,6 +54,12 @@ export const conversation: typeof english = {
     counter: '{{length, number}} / {{maxLength, number}}',
     tooLong: 'Te lang om te verzenden: {{length, number}} / {{maxLength, number}}',
   },
+  unlinked: {
+    title: '{{name}} is niet gekoppeld aan WhatsApp',
+    admin: 'Koppel het om te antwoorden. Notities werken wel.',
+    agent: 'Vraag een beheerder het te koppelen. Notities werken wel.',
+    action: 'Koppelen',
+  },
   window: {
     closed: '24-uursvenster gesloten',
     hoursLeft_one: 'Nog {{count}} uur om te antwoorden',

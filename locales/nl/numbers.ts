@@ -4,6 +4,8 @@ export const numbers: typeof english = {
   title: 'Nummers',
   settings: 'Nummerinstellingen',
   loadFailed: 'Je nummers konden niet worden geladen',
+  askAdmin:
+    'Vraag een beheerder het WhatsApp-nummer van je bedrijf te koppelen. Berichten van klanten komen dan in de inbox.',
   emptyTitle: 'Nog geen nummers',
   emptyMessage:
     'Koppel een WhatsApp Business-nummer en de berichten komen in de inbox van je team.',

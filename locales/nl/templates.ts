@@ -10,7 +10,6 @@ export const templates: typeof english = {
     title: 'Nog geen sjablonen',
     message: 'Met een sjabloon schrijf je een klant die je al 24 uur geen bericht heeft gestuurd.',
   },
-  noNumber: 'Koppel eerst een WhatsApp-nummer. Sjablonen horen bij dat account.',
   variableCount_zero: 'geen variabelen',
   variableCount_one: '{{count}} variabele',
   variableCount_other: '{{count}} variabelen',

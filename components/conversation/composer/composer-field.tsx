@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, Text, TextInput, View, type TextInputProps } from 'react-native';
 
-import { fontFamilies, radii, spacing, typography } from '@/constants/theme';
+import { fontFamilies, MAX_FONT_SCALE, radii, spacing, typography } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 
 const MAX_LINE_COUNT = 5;
@@ -30,12 +30,18 @@ export function ComposerField({ label, isNote, trailing, ...inputProps }: Compos
     <View style={[styles.field, { backgroundColor: colors[fill], borderColor }]}>
       <View style={styles.inputArea}>
         {/* This invisible copy sets the height, at any font scale and after the draft is cleared. */}
-        <Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={[styles.text, styles.invisible]}>
+        <Text
+          aria-hidden
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={MAX_LINE_COUNT}
+          style={[styles.text, styles.invisible]}
+        >
           {inputProps.value + ZERO_WIDTH_SPACE}
         </Text>
         <TextInput
           multiline
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceSubtle}
           cursorColor={colors[focus]}
           {...inputProps}

@@ -8,7 +8,9 @@ import { spacing } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { ConversationResponse } from '@/lib/api/generated';
+import { useBusinessNumber } from '@/lib/directory/directory-store';
 import { getRemainingWindowMinutes } from '@/lib/inbox/service-window';
+import { isLinkedNumber } from '@/lib/templates/template-selection';
 import {
   getDraftKey,
   getInitialComposerMode,
@@ -21,6 +23,7 @@ import { ComposerHint } from './composer-hint';
 import { MentionPicker } from './mention-picker';
 import { MessageForm } from './message-form';
 import { ModeToggle } from './mode-toggle';
+import { UnlinkedNumberBanner } from './unlinked-number-banner';
 import { useComposerTools } from './use-composer-tools';
 import { WindowHint } from './window-hint';
 
@@ -35,6 +38,7 @@ export function Composer({ conversation, initialMode }: ComposerProps) {
   const remainingMinutes = getRemainingWindowMinutes(conversation.lastCustomerMessageAt, now);
   const draftKey = getDraftKey(conversation.id, mode);
   const tools = useComposerTools(conversation, remainingMinutes > 0);
+  const number = useBusinessNumber(conversation.numberId);
   const isNote = mode === 'note';
   const backgroundColor = isNote ? colors.noteContainer : colors.surface;
   const borderColor = isNote ? colors.noteOutline : colors.outlineVariant;
@@ -42,6 +46,23 @@ export function Composer({ conversation, initialMode }: ComposerProps) {
   function changeText(text: string) {
     setCursorIndex(undefined);
     setDraftText(draftKey, text);
+  }
+
+  function renderInput() {
+    if (!isNote && number && !isLinkedNumber(number))
+      return <UnlinkedNumberBanner number={number} />;
+    if (!isNote && remainingMinutes === 0) {
+      return <ClosedWindowNotice conversation={conversation} tools={tools.buttons} />;
+    }
+    return (
+      <MessageForm
+        conversation={conversation}
+        mode={mode}
+        tools={!isNote && tools.buttons}
+        onChangeText={changeText}
+        onMoveCursor={setCursorIndex}
+      />
+    );
   }
 
   return (
@@ -66,17 +87,7 @@ export function Composer({ conversation, initialMode }: ComposerProps) {
               />
             )}
           </View>
-          {isNote || remainingMinutes > 0 ? (
-            <MessageForm
-              conversation={conversation}
-              mode={mode}
-              tools={!isNote && tools.buttons}
-              onChangeText={changeText}
-              onMoveCursor={setCursorIndex}
-            />
-          ) : (
-            <ClosedWindowNotice conversation={conversation} tools={tools.buttons} />
-          )}
+          {renderInput()}
         </View>
         <KeyboardSpacer />
       </View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { radii, shadows, sizes, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, radii, shadows, sizes, spacing } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import { playHaptic } from '@/lib/feedback/haptics';
 import type { ComposerMode } from '@/lib/threads/draft-store';
@@ -37,7 +37,7 @@ export function ModeToggle({ mode: selectedMode, onChange }: ModeToggleProps) {
         >
           <View style={[styles.segment, mode === selectedMode && selectedStyle]}>
             <AppText
-              variant="bodySmall"
+              variant="bodySmall" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               weight="semibold"
               color={mode === selectedMode ? text : 'onSurfaceVariant'}
             >

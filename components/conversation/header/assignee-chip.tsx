@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ColleagueAvatar } from '@/components/team/colleague-avatar';
 import { Chip } from '@/components/ui/chip';
@@ -18,7 +18,6 @@ export function AssigneeChip({ conversation }: AssigneeChipProps) {
   const assignee = useColleague(conversation.assigneeId);
 
   function openSheet() {
-    Keyboard.dismiss();
     setIsSheetVisible(true);
   }
 
@@ -29,14 +28,16 @@ export function AssigneeChip({ conversation }: AssigneeChipProps) {
           label={getFirstName(assignee.name)}
           accessibilityLabel={t('conversation.assignedTo', { name: assignee.name })}
           leading={<ColleagueAvatar user={assignee} size={22} />}
-          hasDropdown
+          isCompact
+          style={styles.chip}
           onPress={openSheet}
         />
       ) : (
         <Chip
           label={t(conversation.assigneeId ? 'inbox.folders.assigned' : 'conversation.assign')}
           icon="account-plus-outline"
-          hasDropdown
+          isCompact
+          style={styles.chip}
           onPress={openSheet}
         />
       )}
@@ -48,3 +49,7 @@ export function AssigneeChip({ conversation }: AssigneeChipProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexShrink: 0, maxWidth: 112 },
+});

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { ConversationResponse } from '@/lib/api/generated';
@@ -12,26 +12,23 @@ type ChipStripProps = { conversation: ConversationResponse };
 
 export function ChipStrip({ conversation }: ChipStripProps) {
   return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <AssigneeChip conversation={conversation} />
-        <FollowChip conversation={conversation} />
-        <LabelsChip conversation={conversation} />
+    <View style={styles.strip}>
+      <AssigneeChip conversation={conversation} />
+      <FollowChip conversation={conversation} />
+      <LabelsChip conversation={conversation} />
+      <View style={styles.status}>
         <StatusChip conversation={conversation} />
-      </ScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
+  strip: {
+    flexDirection: 'row',
     gap: spacing.compact,
     paddingBottom: spacing.xsmall,
     paddingHorizontal: spacing.medium,
   },
+  status: { marginLeft: 'auto' },
 });

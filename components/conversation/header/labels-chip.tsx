@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { LabelPickerSheet } from '@/components/labels/label-picker-sheet';
 import { Chip } from '@/components/ui/chip';
@@ -28,7 +27,7 @@ export function LabelsChip({ conversation }: LabelsChipProps) {
         icon={firstLabel ? 'tag' : 'tag-outline'}
         iconColor={firstLabel && tones[LABEL_TONES[firstLabel.colour]].foreground}
         onPress={() => setIsSheetVisible(true)}
-        style={styles.chip}
+        isCompact
       />
       <LabelPickerSheet
         conversation={conversation}
@@ -38,7 +37,3 @@ export function LabelsChip({ conversation }: LabelsChipProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { maxWidth: 160 },
-});

@@ -15,6 +15,7 @@ export function StatusChip({ conversation: { id, status } }: StatusChipProps) {
       label={t('conversation.reopen')}
       accessibilityLabel={t('conversation.reopenLabel')}
       icon="restore"
+      isCompact
       variant="tonal"
       onPress={() => reopenConversation(id)}
     />
@@ -23,6 +24,7 @@ export function StatusChip({ conversation: { id, status } }: StatusChipProps) {
       label={t('conversation.close')}
       accessibilityLabel={t('conversation.closeLabel')}
       icon="check"
+      isCompact
       iconColor="success"
       onPress={() => closeConversation(id)}
     />

@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { isAfter } from 'date-fns/isAfter';
 import { isSameDay } from 'date-fns/isSameDay';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,6 +34,7 @@ export function MessageList({
 }: MessageListProps) {
   const { t } = useTranslation();
   const now = useCurrentTime();
+  const [initialLatestTime] = useState(messages.at(-1)?.createdAt ?? now);
   const focusedIndex = messages.findIndex(({ id }) => id === focusedMessageId);
   const hasFocusedMessage = focusedIndex >= 0;
   const { listRef, isScrolledUp, handleScroll, handleLayout, scrollToLatest } = useThreadScroll(
@@ -61,6 +64,7 @@ export function MessageList({
             message={item}
             dayHeading={getDayHeading(item, index)}
             isHighlighted={item.id === focusedMessageId}
+            isNew={isAfter(item.createdAt, initialLatestTime)}
           />
         )}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
@@ -82,6 +86,7 @@ export function MessageList({
         onStartReachedThreshold={0.5}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
       />
       {isScrolledUp && (
         <View style={styles.jumpButton}>

@@ -1,29 +1,42 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { animations } from '@/constants/motion';
 import { radii, spacing } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import type { MessageResponse } from '@/lib/api/generated';
 
-import { MessageContent } from '../messages/message-content';
 import { DaySeparator } from './day-separator';
+import { MessageContent } from '../messages/message-content';
 
-type MessageRowProps = { message: MessageResponse; dayHeading?: string; isHighlighted: boolean };
+type MessageRowProps = {
+  message: MessageResponse;
+  dayHeading?: string;
+  isHighlighted: boolean;
+  /** True if the message arrived while the thread was open. */
+  isNew: boolean;
+};
 
 export const MessageRow = memo(function MessageRow({
   message,
   dayHeading,
   isHighlighted,
+  isNew,
 }: MessageRowProps) {
   const backgroundColor = useColorTokens().primaryOutline;
+  const entrance = useReducedMotion() ? animations.fadeIn : animations.fadeInUp;
 
   return (
     <View testID="message-row" style={styles.row}>
       {dayHeading && <DaySeparator heading={dayHeading} />}
-      <View style={isHighlighted && [styles.highlight, { backgroundColor }]}>
-        {/* The key resets a message's local state when FlashList recycles the row. */}
-        <MessageContent key={message.id} message={message} />
-      </View>
+      {/* The key resets the animation and local state when FlashList recycles the row. */}
+      <Animated.View
+        key={message.id}
+        style={[isNew && entrance, isHighlighted && [styles.highlight, { backgroundColor }]]}
+      >
+        <MessageContent message={message} />
+      </Animated.View>
     </View>
   );
 });
