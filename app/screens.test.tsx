@@ -132,8 +132,8 @@ test.each(Object.entries(SCREEN_CASES))(
   '%s renders',
   async (name, { expectedTextKey, params = {}, user = admin, prepareState }) => {
     await renderApp({ user });
-// The location screens are registered once the feature flags have loaded.
-await act(() => jest.runOnlyPendingTimersAsync());
+    // The location screens are registered once the feature flags have loaded.
+    await act(() => jest.runOnlyPendingTimersAsync());
 
     await act(async () => {
       prepareState?.();

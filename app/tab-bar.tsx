@@ -18,7 +18,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   function renderTab(route: TabRoute, index: number) {
     const options = descriptors[route.key]?.options;
     const isFocused = index === state.index;
-const itemProps = { focused: isFocused, color: colors.accent };
+    const itemProps = { focused: isFocused, color: colors.accent };
 
     function handlePress() {
       playHaptic('selection');
@@ -43,7 +43,8 @@ const itemProps = { focused: isFocused, color: colors.accent };
         >
           {options?.tabBarIcon?.({ ...itemProps, size: 24 })}
         </View>
-        {typeof options?.tabBarLabel === 'function' && options.tabBarLabel({ ...itemProps, position: 'below-icon', children: route.name })}
+        {typeof options?.tabBarLabel === 'function' &&
+          options.tabBarLabel({ ...itemProps, position: 'below-icon', children: route.name })}
       </Pressable>
     );
   }

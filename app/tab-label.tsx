@@ -10,7 +10,13 @@ export function TabLabel({ titleKey, isFocused }: TabLabelProps) {
   const { t } = useTranslation();
 
   return (
-    <AppText variant="labelSmall" weight={isFocused ? 'semibold' : 'medium'} color={isFocused ? 'accent' : 'onSurfaceSubtle'} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={1}>
+    <AppText
+      variant="labelSmall"
+      weight={isFocused ? 'semibold' : 'medium'}
+      color={isFocused ? 'accent' : 'onSurfaceSubtle'}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      numberOfLines={1}
+    >
       {t(titleKey)}
     </AppText>
   );

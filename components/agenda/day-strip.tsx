@@ -37,10 +37,18 @@ export function DayStrip({ now, callbacks, selectedOffset, onSelect }: DayStripP
         onPress={() => onSelect(offset)}
         style={[styles.day, isSelected && { backgroundColor: colors.primary }]}
       >
-        <AppText variant="labelMedium" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} color={isSelected ? 'onPrimarySubtle' : 'onSurfaceSubtle'}>
+        <AppText
+          variant="labelMedium"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          color={isSelected ? 'onPrimarySubtle' : 'onSurfaceSubtle'}
+        >
           {formatDate(day, 'EEE')}
         </AppText>
-        <AppText variant="titleLarge" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} color={isSelected ? 'onPrimary' : 'onSurface'}>
+        <AppText
+          variant="titleLarge"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          color={isSelected ? 'onPrimary' : 'onSurface'}
+        >
           {formatDate(day, 'd')}
         </AppText>
         <View style={[styles.dot, hasCallbacks && { backgroundColor: dotColor }]} />

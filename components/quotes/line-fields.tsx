@@ -8,7 +8,11 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { sizes, spacing } from '@/constants/theme';
 import { formatMoney } from '@/lib/quotes/decimals';
-import { MAX_DESCRIPTION_LENGTH, parseLineNumbers, type LineInput } from '@/lib/quotes/quote-schema';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  parseLineNumbers,
+  type LineInput,
+} from '@/lib/quotes/quote-schema';
 import { calculateLineAmount, roundAmount } from '@/lib/quotes/totals';
 
 import type { QuoteControl } from './use-quote-form';

@@ -1,13 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import {
-  fontFamilies,
-  MAX_FONT_SCALE,
-  typography,
-  type ColorToken,
-  type FontWeight,
-  type TextVariant,
-} from '@/constants/theme';
+import { fontFamilies, MAX_FONT_SCALE, typography, type ColorToken, type FontWeight, type TextVariant } from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 
 export type AppTextProps = TextProps & {
@@ -39,7 +32,8 @@ export function AppText({
         typography[variant],
         { color: colors[color] },
         weight && { fontFamily: fontFamilies[weight] },
-        isCentered && styles.centered,
+        Boolean(textProps.numberOfLines) && styles.truncated,
+isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
       ]}
@@ -48,6 +42,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  centered: { textAlign: 'center' },
+  // An Arabic name in a row or header stays beside its avatar.
+truncated: { textAlign: 'left' },
+centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

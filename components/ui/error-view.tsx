@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/theme';
 
 import { Button } from './button';
 import { StateView } from './state-view';
@@ -12,19 +13,20 @@ type ErrorViewProps = {
   onRetry: () => void;
   isRetrying?: boolean;
   icon?: IconName;
+tone?: Tone;
 };
 
 export function ErrorView({
   onRetry,
   isRetrying,
-  icon = 'cloud-alert-outline',
+  icon = 'cloud-alert-outline', tone = 'error',
   ...text
 }: ErrorViewProps) {
   const { t } = useTranslation();
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <StateView icon={icon} tone="error" {...text}>
+      <StateView icon={icon} tone={tone} {...text}>
         <Button
           label={t('common.tryAgain')}
           icon="refresh"

@@ -34,6 +34,7 @@ export function QueryView<Data>({
   const { data, error, isFetching, refetch } = query;
   const isOffline = hasErrorCode(error, 'network_error');
   const icon = isOffline ? 'cloud-off-outline' : 'cloud-alert-outline';
+const tone = isOffline ? 'warning' : 'error';
 
   if (data === undefined) {
     if (!error) return skeleton;
@@ -42,7 +43,7 @@ export function QueryView<Data>({
     }
     return (
       <ErrorView
-        icon={icon}
+        icon={icon} tone={tone}
         title={errorTitle}
         message={getErrorMessage(error)}
         onRetry={refetch}
@@ -54,7 +55,7 @@ export function QueryView<Data>({
     <>
       {error ? (
         <Banner
-          tone={isOffline ? 'warning' : 'error'}
+          tone={tone}
           icon={icon}
           title={t(isOffline ? 'common.offline' : 'common.refreshFailed')}
           message={t('common.outdatedContent')}

@@ -1,6 +1,14 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { MAX_COMPACT_FONT_SCALE, radii, shadows, sizes, spacing, tones, type Tone } from '@/constants/theme';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  tones,
+  type Tone,
+} from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 import { playHaptic } from '@/lib/feedback/haptics';
 
@@ -39,7 +47,8 @@ export function SegmentedControl<Value extends string>({
       >
         <View style={[styles.segment, isSelected && selectedStyle]}>
           <AppText
-            variant="bodySmall" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            variant="bodySmall"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             weight="semibold"
             color={isSelected ? 'accent' : 'onSurfaceVariant'}
             isCentered

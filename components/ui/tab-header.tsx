@@ -15,7 +15,12 @@ type TabHeaderProps = {
 export function TabHeader({ title, accessory, actions }: TabHeaderProps) {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="headlineSmall" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={1}>
+      <AppText
+        role="heading"
+        variant="headlineSmall"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        numberOfLines={1}
+      >
         {title}
       </AppText>
       <View style={styles.accessory}>{accessory}</View>

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.regular,
   },
   inputAfterIcon: { paddingLeft: spacing.small },
-  multilineInput: { maxHeight: 220, minHeight: 96, textAlignVertical: 'top' },
+  multilineInput: { maxHeight: 220, minHeight: 80, textAlignVertical: 'top' },
 });

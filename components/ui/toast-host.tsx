@@ -12,8 +12,8 @@ import { Button } from './button';
 import { Card } from './card';
 import { Icon } from './icon';
 
-// Clears the tab bar and a ScreenFooter.
-const BOTTOM_OFFSET = 84;
+// Clears the tab bar, a ScreenFooter and the composer.
+const BOTTOM_OFFSET = 112;
 
 type ToastCardProps = ToastConfigParams<{ onUndo?: () => void }> & {
   icon: IconName;

@@ -34,9 +34,13 @@ test('lists and editors', async ({ page }) => {
 
 test('cached content while offline', async ({ page, network }) => {
   await signIn(page, seededAccounts.sanne);
-  await network.setOffline(true);
   await openMoreEntry(page, 'Team');
-  await expect(page.getByText('What you see may be out of date')).toBeVisible();
+await expect(page.getByRole('button', { name: /^Joris/ })).toBeVisible();
+await navigateBack(page);
+
+await network.setOffline(true);
+  await openMoreEntry(page, 'Team');
+  await expect(page.getByRole('status').filter({ hasText: 'out of date' })).toBeVisible();
   await captureScreen(page, 'offline');
 });
 

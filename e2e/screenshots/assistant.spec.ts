@@ -4,8 +4,6 @@ import { getMessageRow, openConversation, openFolder, sendReply } from '../suppo
 import { seededAccounts, signIn } from '../support/session';
 import { openMoreEntry } from '../support/settings';
 
-
-
 test('translated thread with an AI reply', async ({ page }) => {
   await signIn(page, seededAccounts.sanne);
   await openFolder(page, 'Assigned');

@@ -29,9 +29,11 @@ test('quote', async ({ page }) => {
   await pressButton(page, 'Quotes');
   await captureScreen(page, 'quote-sheet');
   await pressButton(page, /^Quote \d/);
+  await expect(page.getByText('Subtotal')).toBeVisible();
+  await captureScreen(page, 'quote-editor');
   await pressButton(page, /Installation, per hour/);
   await fillFields(page, { Qty: '0', 'VAT %': '21' });
-  await captureScreen(page, 'quote-editor');
+  await captureScreen(page, 'quote-line-error');
   await fillFields(page, { Qty: '6' });
   await pressButton(page, 'Preview PDF');
   await expect(page.frameLocator('iframe').getByRole('heading')).toBeVisible();
@@ -88,7 +90,6 @@ test('out-of-hours message', async ({ page }) => {
   await pressButton(page, /Service NL/);
   await pressButton(page, /Out of hours/);
   await page.getByRole('radio', { name: /Out of hours English/ }).click();
+  await page.getByRole('button', { name: /^Out of hours/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'out-of-hours');
 });
-
-

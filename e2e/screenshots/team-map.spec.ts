@@ -1,7 +1,12 @@
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { navigateBack, openConversation, openFolder } from '../support/inbox';
-import { denyLocationPermission, getMap, searchAddress, selectSharingMode } from '../support/locations';
+import {
+  denyLocationPermission,
+  getMap,
+  searchAddress,
+  selectSharingMode,
+} from '../support/locations';
 import { seededAccounts, signIn } from '../support/session';
 import { pressButton } from '../support/settings';
 
@@ -57,8 +62,8 @@ test('permission denied', async ({ page, organisation }) => {
 });
 
 test('empty', async ({ page, organisation }) => {
-await signIn(page, organisation.agent);
-await pressButton(page, 'Team map');
-await expect(getMap(page)).toBeVisible();
-await captureScreen(page, 'empty');
+  await signIn(page, organisation.agent);
+  await pressButton(page, 'Team map');
+  await expect(getMap(page)).toBeVisible();
+  await captureScreen(page, 'empty');
 });

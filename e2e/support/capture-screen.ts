@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import { test, type Page } from '@playwright/test';
+import path from 'node:path';
 
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './environment';
 
@@ -23,6 +22,8 @@ function setBrowserLocale(locale: string): void {
 /** Write the current screen to `screenshots/<spec>/<screenName>.<variant>.png` for each variant. */
 export async function captureScreen(page: Page, screenName: string): Promise<void> {
   const directory = path.join(OUTPUT_DIRECTORY, path.basename(test.info().file, '.spec.ts'));
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   for (const { name, viewport, locale, colorScheme } of VARIANTS) {
     await page.evaluate(setBrowserLocale, locale);
     await page.setViewportSize(viewport);

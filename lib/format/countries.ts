@@ -10,6 +10,10 @@ import { buildNameOptions } from './name-options';
 registerLocale(englishNames);
 registerLocale(dutchNames);
 
+// The official Dutch names are the formal ones, such as "Bondsrepubliek Duitsland".
+const NAME_FORMS = { en: 'official', nl: 'alias' } as const;
+
 export function listCountryOptions() {
-  return buildNameOptions(getNames(getInterfaceLanguage()));
+  const language = getInterfaceLanguage();
+  return buildNameOptions(getNames(language, { select: NAME_FORMS[language] }));
 }

@@ -10,7 +10,14 @@ import { getInterfaceLanguage, i18n } from '@/lib/i18n';
 /** A Date, an ISO 8601 timestamp or milliseconds since the epoch. */
 export type DateInput = Date | string | number;
 
-const DATE_LOCALES = { en: enGB, nl };
+// Dutch abbreviates a weekday to two letters, which date-fns calls the 'short' width.
+const localizeDutchDay: typeof nl.localize.day = (day, options) =>
+  nl.localize.day(day, options?.width === 'abbreviated' ? { width: 'short' } : options);
+
+const DATE_LOCALES = {
+  en: enGB,
+  nl: { ...nl, localize: { ...nl.localize, day: localizeDutchDay } },
+};
 
 /** Format `date` with a date-fns `pattern`, in the interface language and the device's time zone. */
 export function formatDate(date: DateInput, pattern: string): string {

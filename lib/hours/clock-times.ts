@@ -3,7 +3,6 @@ import { parse } from 'date-fns/parse';
 
 import type { OpeningIntervalRequest } from '@/lib/api/generated';
 import { formatDate, formatTime } from '@/lib/format/dates';
-import { getInterfaceLanguage } from '@/lib/i18n';
 
 /** 0 is Monday. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -11,10 +10,9 @@ export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 // No timezone changes its offset on this date, so every clock time exists on it.
 const REFERENCE_MONDAY = new Date(2024, 0, 8);
 const HOUR_MS = 3_600_000;
-const SHORT_WEEKDAY_PATTERNS = { en: 'EEE', nl: 'EEEEEE' };
 
 export function formatWeekday(weekday: number, length: 'short' | 'long' = 'long'): string {
-  const pattern = length === 'long' ? 'EEEE' : SHORT_WEEKDAY_PATTERNS[getInterfaceLanguage()];
+  const pattern = length === 'long' ? 'EEEE' : 'EEE';
   const name = formatDate(addDays(REFERENCE_MONDAY, weekday), pattern);
   return name.charAt(0).toUpperCase() + name.slice(1);
 }

@@ -43,7 +43,8 @@ export const auth: typeof english = {
     failed: 'Lid worden is niet gelukt',
     loadFailed: 'De uitnodiging kon niet worden geopend',
     invalidTitle: 'Deze uitnodiging werkt niet meer',
-    invalidMessage: 'De link is verlopen, ingetrokken of al gebruikt. Vraag je werkgever om een nieuwe.',
+    invalidMessage:
+      'De link is verlopen, ingetrokken of al gebruikt. Vraag je werkgever om een nieuwe.',
   },
   noAccess: {
     title: 'Vraag je werkgever om toegang',

@@ -9,7 +9,7 @@ export const contacts: typeof english = {
   language: 'Taal',
   tooLong: 'Gebruik maximaal {{maxLength}} tekens',
   optedOut: 'Afgemeld',
-  optedOutHint: 'Groepsberichten slaan dit contact over',
+  optedOutHint: 'Mailings slaan dit contact over',
   noPhoneNumber: 'Geen telefoonnummer',
   copyPhoneNumber: 'Telefoonnummer {{phoneNumber}} kopiëren',
   saveFailed: 'Kan dit contact niet opslaan',

@@ -15,7 +15,7 @@ export const hours: typeof english = {
   timezone: 'Tijdzone',
   changeTimezone: 'Wijzig',
   status: {
-    unset: 'Geen tijden ingesteld, dus je geldt als open',
+    unset: 'Geen tijden ingesteld, dus altijd open',
     open: 'Nu open',
     openUntil: 'Nu open, tot {{time}}',
     closed: 'Nu gesloten',

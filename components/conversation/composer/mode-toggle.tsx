@@ -37,7 +37,8 @@ export function ModeToggle({ mode: selectedMode, onChange }: ModeToggleProps) {
         >
           <View style={[styles.segment, mode === selectedMode && selectedStyle]}>
             <AppText
-              variant="bodySmall" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              variant="bodySmall"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               weight="semibold"
               color={mode === selectedMode ? text : 'onSurfaceVariant'}
             >
