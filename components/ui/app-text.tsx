@@ -1,6 +1,13 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { fontFamilies, MAX_FONT_SCALE, typography, type ColorToken, type FontWeight, type TextVariant } from '@/constants/theme';
+import {
+  fontFamilies,
+  MAX_FONT_SCALE,
+  typography,
+  type ColorToken,
+  type FontWeight,
+  type TextVariant,
+} from '@/constants/theme';
 import { useColorTokens } from '@/hooks/use-color-tokens';
 
 export type AppTextProps = TextProps & {
@@ -33,7 +40,7 @@ export function AppText({
         { color: colors[color] },
         weight && { fontFamily: fontFamilies[weight] },
         Boolean(textProps.numberOfLines) && styles.truncated,
-isCentered && styles.centered,
+        isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
       ]}
@@ -43,7 +50,7 @@ isCentered && styles.centered,
 
 const styles = StyleSheet.create({
   // An Arabic name in a row or header stays beside its avatar.
-truncated: { textAlign: 'left' },
-centered: { textAlign: 'center' },
+  truncated: { textAlign: 'left' },
+  centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

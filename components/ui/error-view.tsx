@@ -13,13 +13,14 @@ type ErrorViewProps = {
   onRetry: () => void;
   isRetrying?: boolean;
   icon?: IconName;
-tone?: Tone;
+  tone?: Tone;
 };
 
 export function ErrorView({
   onRetry,
   isRetrying,
-  icon = 'cloud-alert-outline', tone = 'error',
+  icon = 'cloud-alert-outline',
+  tone = 'error',
   ...text
 }: ErrorViewProps) {
   const { t } = useTranslation();

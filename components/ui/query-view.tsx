@@ -34,7 +34,7 @@ export function QueryView<Data>({
   const { data, error, isFetching, refetch } = query;
   const isOffline = hasErrorCode(error, 'network_error');
   const icon = isOffline ? 'cloud-off-outline' : 'cloud-alert-outline';
-const tone = isOffline ? 'warning' : 'error';
+  const tone = isOffline ? 'warning' : 'error';
 
   if (data === undefined) {
     if (!error) return skeleton;
@@ -43,7 +43,8 @@ const tone = isOffline ? 'warning' : 'error';
     }
     return (
       <ErrorView
-        icon={icon} tone={tone}
+        icon={icon}
+        tone={tone}
         title={errorTitle}
         message={getErrorMessage(error)}
         onRetry={refetch}

@@ -35,10 +35,10 @@ test('lists and editors', async ({ page }) => {
 test('cached content while offline', async ({ page, network }) => {
   await signIn(page, seededAccounts.sanne);
   await openMoreEntry(page, 'Team');
-await expect(page.getByRole('button', { name: /^Joris/ })).toBeVisible();
-await navigateBack(page);
+  await expect(page.getByRole('button', { name: /^Joris/ })).toBeVisible();
+  await navigateBack(page);
 
-await network.setOffline(true);
+  await network.setOffline(true);
   await openMoreEntry(page, 'Team');
   await expect(page.getByRole('status').filter({ hasText: 'out of date' })).toBeVisible();
   await captureScreen(page, 'offline');
