@@ -52,3 +52,24 @@ test('leaveScreen skips the confirmation', async () => {
 
   expect(screen.queryByText('Editor')).toBeNull();
 });
+
+test('leaveScreen does not navigate after the user has left', async () => {
+  const onSave = jest.fn();
+  function SlowEditorScreen() {
+    const { leaveScreen } = useDiscardGuard(false);
+    return (
+      <FormScreen title="Editor">
+        <Button label="Save" onPress={() => onSave(leaveScreen)} />
+      </FormScreen>
+    );
+  }
+  await renderWithProviders(<SlowEditorScreen />);
+  await pressButton('Save');
+  await pressButton('Back');
+  const [leaveScreen] = onSave.mock.lastCall;
+  const onNavigate = jest.fn();
+
+  leaveScreen(onNavigate);
+
+  expect(onNavigate).not.toHaveBeenCalled();
+});

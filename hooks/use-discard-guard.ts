@@ -21,6 +21,8 @@ export function useDiscardGuard(
   });
 
   function leaveScreen(navigate = () => navigation.goBack()) {
+    // A slow save can finish after the user has left, when going back would close another screen.
+    if (!navigation.isFocused()) return;
     isBypassed.current = true;
     navigate();
     isBypassed.current = false;
