@@ -12,8 +12,13 @@ from crewline.core.models import Base
 
 ModelT = TypeVar("ModelT", bound=Base)
 
-# Without a timeout, one organisation's held lock exhausts the pool for all organisations.
-LOCK_TIMEOUT = "5s"
+CONNECTION_SETTINGS = {
+    # Without a timeout, one organisation's held lock exhausts the pool for all organisations.
+    "lock_timeout": "5s",
+    # At the default of 4, the planner sorts a whole thread instead of reading its index in order.
+    "random_page_cost": "1.1",
+    "jit": "off",
+}
 POOL_SIZE = 10
 
 
@@ -30,7 +35,7 @@ def create_engine(database_url: str) -> AsyncEngine:
         # Parameters hold message text and phone numbers, which must not reach the logs.
         hide_parameters=True,
         json_deserializer=from_json,
-        connect_args={"server_settings": {"lock_timeout": LOCK_TIMEOUT, "jit": "off"}},
+        connect_args={"server_settings": CONNECTION_SETTINGS},
     )
 
 
