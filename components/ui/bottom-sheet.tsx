@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
@@ -44,6 +45,13 @@ export function BottomSheet({
   useEffect(() => {
     if (isVisible) Keyboard.dismiss();
   }, [isVisible]);
+
+  // The portal is above every screen, so the sheet would cover a call that opens over it.
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', onDismiss) : undefined),
+    [isVisible, navigation, onDismiss],
+  );
 
   const header = (
     <View style={styles.header}>
