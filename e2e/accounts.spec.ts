@@ -17,7 +17,7 @@ test.describe('an admin without 2FA', () => {
   test.use({ organisationOptions: { hasAdminMfa: false } });
   test.beforeEach(({ page, organisation }) => submitSignInForm(page, organisation.admin));
 
-  test('reaches the inbox only after the set-up', async ({ page }) => {
+  test('acceptance check 11: reaches the inbox only after the set-up', async ({ page }) => {
     await expect(page.getByText('Secure your account')).toBeVisible();
     await expect(page.getByRole('tab', { name: 'More' })).toBeHidden();
 

@@ -12,7 +12,7 @@ import {
 test.describe('an empty organisation', () => {
   test.use({ organisationOptions: { isNumberLinked: false } });
 
-  test('links a number and sets its hours', async ({ page, organisation }) => {
+  test('acceptance check 1: links a number and sets its hours', async ({ page, organisation }) => {
     await signIn(page, organisation.admin);
 
     await pressButton(page, /Link a business number/);

@@ -34,7 +34,7 @@ test.beforeEach(async ({ adminApi }) => {
   });
 });
 
-test('2 × 100.00 at 21 % VAT shows 242.00 and arrives as a PDF', async ({
+test('acceptance check 8: 2 × 100.00 at 21 % VAT shows 242.00 and arrives as a PDF', async ({
   page,
   organisation,
   customer,
